@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { choiceField, optional, textField } from '../fields.js';
+import { numberField } from '../numberField.js';
+
+export const MATERIALS = [
+  'steel',
+  'concrete',
+  'aluminium',
+  'wood',
+  'composite',
+  'other',
+];
+export const CONDITIONS = ['good', 'fair', 'poor'];
+export const LIGHT_SOURCES = ['LED', 'HPS', 'MH', 'fluorescent', 'other'];
+
+export const conditionField = choiceField('condition', CONDITIONS);
+export const lightSourceField = choiceField('light source', LIGHT_SOURCES);
+export const powerField = numberField({
+  label: 'Power',
+  min: 1,
+  max: 2000,
+  unit: 'W',
+  whole: true,
+});
+
+export const poleSchema = z.object({
+  number: optional(textField('Pole number', 40)),
+  material: optional(choiceField('material', MATERIALS)),
+  heightM: optional(
+    numberField({ label: 'Height', min: 2, max: 30, unit: 'm' }),
+  ),
+  armLengthM: optional(
+    numberField({ label: 'Arm length', min: 0, max: 20, unit: 'm' }),
+  ),
+  condition: optional(conditionField),
+});
+
+export const luminaireSchema = z.object({
+  type: optional(textField('Luminaire type', 80)),
+  lightSource: optional(lightSourceField),
+  powerW: optional(powerField),
+  count: optional(numberField({ label: 'Count', min: 1, max: 8, whole: true })),
+});

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { choiceField, idField, optional, textField } from '../fields.js';
+import { luminaireSchema, poleSchema } from './equipment.js';
+
+const NO_LOCATION = 'Set the location by GPS, on the map or by address';
+
+export const latitudeField = z
+  .number(NO_LOCATION)
+  .min(-90, 'Latitude must be −90 to 90')
+  .max(90, 'Latitude must be −90 to 90');
+
+export const longitudeField = z
+  .number(NO_LOCATION)
+  .min(-180, 'Longitude must be −180 to 180')
+  .max(180, 'Longitude must be −180 to 180');
+
+const isEmpty = value => String(value ?? '').trim() === '';
+
+/** What a point, stored or as typed so far, lacks to be complete. */
+export const missingFrom = point =>
+  Object.entries({
+    location: point.lat,
+    address: point.address,
+    height: point.pole.heightM,
+    'light source': point.luminaire.lightSource,
+    power: point.luminaire.powerW,
+    circuit: point.circuitId,
+  })
+    .filter(([, value]) => isEmpty(value))
+    .map(([name]) => name);
+
+export const pointSchema = z
+  .object({
+    lat: latitudeField,
+    lng: longitudeField,
+    locationSource: choiceField('location source', ['gps', 'map', 'address']),
+    gpsAccuracyM: optional(z.number().min(0)),
+    address: optional(textField('Address', 200)),
+    pole: poleSchema,
+    luminaire: luminaireSchema,
+    stationId: optional(idField),
+    cabinetId: optional(idField),
+    circuitId: optional(idField),
+    notes: optional(textField('Notes', 2000)),
+  })
+  .transform(point => ({
+    ...point,
+    status: missingFrom(point).length === 0 ? 'complete' : 'draft',
+  }));
