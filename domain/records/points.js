@@ -34,7 +34,7 @@ export const pointSchema = z
     lat: latitudeField,
     lng: longitudeField,
     locationSource: choiceField('location source', ['gps', 'map', 'address']),
-    gpsAccuracyM: optional(z.number().min(0)),
+    gpsAccuracyM: optional(z.number().min(0).max(1_000_000)),
     address: optional(textField('Address', 200)),
     pole: poleSchema,
     luminaire: luminaireSchema,

@@ -1,0 +1,201 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. No rule allows a delete, or a write
+// to organisations, people, projects or memberships: those are the server's.
+// The limits repeat the schemas in domain/, and test/rules holds both together.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Who is asking
+
+    function caller() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isCaller(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function isCallersOrganisation(organisationId) {
+      return caller().organisationId == organisationId;
+    }
+
+    function isActivePerson() {
+      return caller().active == true;
+    }
+
+    function isInActiveOrganisation() {
+      return get(/databases/$(database)/documents/organisations/$(caller().organisationId)).data.status == 'active';
+    }
+
+    function isOrganisationLead() {
+      return caller().role == 'lead';
+    }
+
+    function isMember(projectId) {
+      return exists(/databases/$(database)/documents/projects/$(projectId)/members/$(request.auth.uid));
+    }
+
+    function hasAccess(projectId) {
+      return isActivePerson() && isInActiveOrganisation() && isMember(projectId);
+    }
+
+    // What is being written
+
+    function isText(value, maxLength) {
+      return value is string && value.size() > 0 && value.size() <= maxLength;
+    }
+
+    function isOptionalText(value, maxLength) {
+      return value == null || (value is string && value.size() <= maxLength);
+    }
+
+    function isNumberIn(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function isWholeNumberIn(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isCondition(value) {
+      return value in ['good', 'fair', 'poor'];
+    }
+
+    function isLightSource(value) {
+      return value in ['LED', 'HPS', 'MH', 'fluorescent', 'other'];
+    }
+
+    function isPole(pole) {
+      return pole.keys().hasOnly(['number', 'material', 'heightM', 'armLengthM', 'condition'])
+        && isOptionalText(pole.number, 40)
+        && pole.material in [null, 'steel', 'concrete', 'aluminium', 'wood', 'composite', 'other']
+        && (pole.heightM == null || isNumberIn(pole.heightM, 2, 30))
+        && (pole.armLengthM == null || isNumberIn(pole.armLengthM, 0, 20))
+        && (pole.condition == null || isCondition(pole.condition));
+    }
+
+    function isLuminaire(luminaire) {
+      return luminaire.keys().hasOnly(['type', 'lightSource', 'powerW', 'count'])
+        && isOptionalText(luminaire.type, 80)
+        && (luminaire.lightSource == null || isLightSource(luminaire.lightSource))
+        && (luminaire.powerW == null || isWholeNumberIn(luminaire.powerW, 1, 2000))
+        && (luminaire.count == null || isWholeNumberIn(luminaire.count, 1, 8));
+    }
+
+    function hasRightStatus(point) {
+      let needed = [point.address, point.pole.heightM, point.luminaire.lightSource, point.luminaire.powerW, point.circuitId];
+      return point.status == (needed.hasAny([null, '']) ? 'draft' : 'complete');
+    }
+
+    function hasOnlyFields(fields) {
+      return request.resource.data.keys().hasOnly(fields.concat(['projectId', 'ownerId', 'updatedBy', 'updatedAt']));
+    }
+
+    function isUnchanged(field) {
+      return resource == null || request.resource.data[field] == resource.data[field];
+    }
+
+    function isLeftToServer(field, valueWhenNew) {
+      return request.resource.data[field] == (resource == null ? valueWhenNew : resource.data[field]);
+    }
+
+    function isOwner() {
+      return isCaller(request.resource.data.ownerId) && isUnchanged('ownerId');
+    }
+
+    function isStamped(projectId) {
+      return request.resource.data.projectId == projectId
+        && request.resource.data.updatedBy == request.auth.uid
+        && request.resource.data.updatedAt == request.time;
+    }
+
+    function isKept(record) {
+      return !('deleting' in record);
+    }
+
+    // People who may not work still read these two, so the app can say why.
+
+    match /organisations/{organisationId} {
+      allow get: if isCallersOrganisation(organisationId);
+    }
+
+    match /users/{userId} {
+      allow get: if isCaller(userId);
+      allow read: if isOrganisationLead() && isActivePerson() && isInActiveOrganisation()
+        && isCallersOrganisation(resource.data.organisationId);
+    }
+
+    match /{anyProject=**}/members/{userId} {
+      allow list: if isCaller(resource.data.userId);
+    }
+
+    match /projects/{projectId} {
+      allow get: if hasAccess(projectId);
+
+      function record(kind, id) {
+        return get(/databases/$(database)/documents/projects/$(projectId)/$(kind)/$(id)).data;
+      }
+
+      function isProjectType(type) {
+        return get(/databases/$(database)/documents/projects/$(projectId)).data.type == type;
+      }
+
+      function isReferenceTo(kind, id) {
+        return id.matches('[A-Za-z0-9_-]{1,64}') && isKept(record(kind, id));
+      }
+
+      function hasParent(field, kind) {
+        return isUnchanged(field) && isReferenceTo(kind, request.resource.data[field]);
+      }
+
+      function isOwnersWrite() {
+        return hasAccess(projectId) && isOwner() && isStamped(projectId)
+          && (resource == null || isKept(resource.data));
+      }
+
+      function hasSoundPowerConnection(point) {
+        return (point.stationId == null || isReferenceTo('stations', point.stationId))
+          && (point.cabinetId == null || (isReferenceTo('cabinets', point.cabinetId)
+            && record('cabinets', point.cabinetId).stationId == point.stationId))
+          && (point.circuitId == null || (isReferenceTo('circuits', point.circuitId)
+            && record('circuits', point.circuitId).cabinetId == point.cabinetId));
+      }
+
+      function isPoint(point) {
+        return hasOnlyFields(['lat', 'lng', 'locationSource', 'gpsAccuracyM', 'address', 'pole', 'luminaire',
+            'stationId', 'cabinetId', 'circuitId', 'photoKey', 'notes', 'status'])
+          && isProjectType('street')
+          && isNumberIn(point.lat, -90, 90)
+          && isNumberIn(point.lng, -180, 180)
+          && point.locationSource in ['gps', 'map', 'address']
+          && (point.gpsAccuracyM == null || isNumberIn(point.gpsAccuracyM, 0, 1000000))
+          && isOptionalText(point.address, 200)
+          && isPole(point.pole)
+          && isLuminaire(point.luminaire)
+          && hasSoundPowerConnection(point)
+          && isLeftToServer('photoKey', null)
+          && isOptionalText(point.notes, 2000)
+          && hasRightStatus(point);
+      }
+
+      match /members/{userId} {
+        allow get: if isCaller(userId);
+        allow read: if hasAccess(projectId);
+      }
+
+      function isRecordKind(kind) {
+        return kind in ['stations', 'cabinets', 'circuits', 'templates', 'points',
+          'buildings', 'floors', 'rooms', 'lamps', 'photos'];
+      }
+
+      match /{kind}/{id} {
+        allow read: if isRecordKind(kind) && hasAccess(projectId);
+      }
+
+      match /points/{id} {
+        allow create, update: if isOwnersWrite() && isPoint(request.resource.data);
+      }
+    }
+  }
+}

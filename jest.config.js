@@ -1,0 +1,52 @@
+// These ship as ES modules, or as source for Metro, so Babel has to read them.
+const UNTRANSPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@rneui',
+  '@shopify',
+  '@reduxjs',
+  '@?firebase',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+const shared = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  setupFilesAfterEnv: ['<rootDir>/test/support/cleanUp.js'],
+};
+
+export default {
+  globalSetup: '<rootDir>/test/support/startBackEnd.js',
+  globalTeardown: '<rootDir>/test/support/stopBackEnd.js',
+  testTimeout: 120_000,
+  // The emulators need the other cores.
+  maxWorkers: 2,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testRegex: 'test/(?!acceptance|screens|rules)[^/]+/.*\\.test\\.js$',
+    },
+    {
+      ...shared,
+      displayName: 'rules',
+      testRegex: 'test/rules/.*\\.test\\.js$',
+      setupFiles: ['<rootDir>/test/rules/ownProject.js'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      testRegex: 'test/(acceptance|screens)/.*\\.test\\.js$',
+      preset: '@react-native/jest-preset',
+      resolver: '<rootDir>/test/support/resolver.cjs',
+      setupFiles: [
+        '@shopify/flash-list/jestSetup',
+        'react-native-gesture-handler/jestSetup',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,31 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { recordsOf } from '../../server/common/firebase.js';
+
+const PATIENCE_MS = 45_000;
+
+export const stored = async ({ ref }) => (await ref.get()).data();
+
+export const storedRecords = async (project, kind) => {
+  const { docs } = await recordsOf(project.id, kind).get();
+  return docs.map(doc => ({ ...doc.data(), id: doc.id }));
+};
+
+export const storedRoles = async project => {
+  const members = await storedRecords(project, 'members');
+  return Object.fromEntries(members.map(({ id, role }) => [id, role]));
+};
+
+/** Repeats an assertion until it holds, for work that ends in the background. */
+export const eventually = async assertion => {
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await assertion();
+    } catch (error) {
+      if (Date.now() > deadline) {
+        throw error;
+      }
+      await pause(50);
+    }
+  }
+};
