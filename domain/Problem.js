@@ -13,3 +13,7 @@ export class Problem extends Error {
 }
 
 export const noAccess = () => new Problem('permission-denied', 'No access');
+
+/** Whether the same request may well work a moment later. */
+export const isWorthRetrying = problem =>
+  ['unavailable', 'deadline-exceeded'].includes(problem?.code);

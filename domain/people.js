@@ -7,7 +7,7 @@ export const roleField = choiceField('role', ROLES);
 
 export const signInSchema = z.object({
   email: emailField,
-  password: z.string().min(1, 'Enter your password'),
+  password: z.string('Enter your password').min(1, 'Enter your password'),
 });
 
 export const invitationSchema = z.object({

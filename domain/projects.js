@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { choiceField, idField, optional, textField } from './fields.js';
 import { roleField } from './people.js';
+import { fold, matcherFor, sortNaturally } from './text.js';
 
 export const PROJECT_TYPES = ['street', 'office'];
 export const MAX_MEMBERS = 200;
@@ -23,3 +24,10 @@ export const projectSchema = z.object({
   type: choiceField('type', PROJECT_TYPES),
   members: membersField,
 });
+
+export const findProjects = (projects, query) => {
+  const matches = matcherFor(query);
+  return sortNaturally(
+    projects.filter(({ name, client }) => matches(fold(`${name} ${client}`))),
+  );
+};

@@ -27,7 +27,7 @@ export const matcherFor = query => {
 };
 
 /** Text that sorts as people expect: Room 2 before Room 10. */
-export const naturalKey = text =>
+const naturalKey = text =>
   fold(text).replace(/\d+/g, digits => digits.padStart(12, '0'));
 
 /** A sorted copy. Keys are made once a row, as Intl.Collator is slow on Hermes. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { choiceField, optional, textField } from '../fields.js';
 import { numberField } from '../numberField.js';
+import { dotted } from '../wording.js';
 
 export const MATERIALS = [
   'steel',
@@ -41,3 +42,23 @@ export const luminaireSchema = z.object({
   powerW: optional(powerField),
   count: optional(numberField({ label: 'Count', min: 1, max: 8, whole: true })),
 });
+
+/** A pole and a luminaire of which nothing is known yet. */
+export const BLANK_EQUIPMENT = {
+  pole: poleSchema.parse({}),
+  luminaire: luminaireSchema.parse({}),
+};
+
+/** `8 m steel · 2 × 70 W LED` */
+export const describeEquipment = ({ pole, luminaire }) => {
+  const spaced = (...words) => words.filter(Boolean).join(' ');
+  const light =
+    spaced(
+      luminaire.powerW && `${luminaire.powerW} W`,
+      luminaire.lightSource,
+    ) || luminaire.type;
+  return dotted(
+    spaced(pole.heightM && `${pole.heightM} m`, pole.material),
+    light && spaced(luminaire.count > 1 && `${luminaire.count} ×`, light),
+  );
+};

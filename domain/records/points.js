@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { choiceField, idField, optional, textField } from '../fields.js';
 import { luminaireSchema, poleSchema } from './equipment.js';
 
+/** A GPS fix worse than this gets a warning, but can still be saved. */
+export const GOOD_ACCURACY_M = 30;
+
 const NO_LOCATION = 'Set the location by GPS, on the map or by address';
 
 export const latitudeField = z

@@ -57,5 +57,7 @@ try {
   if (!(error instanceof Problem)) {
     throw error;
   }
-  program.error(error.message);
+  console.error(error.message);
+  // Not `exit`: a failed transaction still has to give its locks back.
+  process.exitCode = 1;
 }

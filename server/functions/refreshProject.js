@@ -1,5 +1,5 @@
-import { AggregateField } from 'firebase-admin/firestore';
-import { db, projects, recordsOf, serverTime } from '../common/firebase.js';
+import { AggregateField, GrpcStatus } from 'firebase-admin/firestore';
+import { projects, recordsOf, serverTime } from '../common/firebase.js';
 
 const COUNTERS = {
   points: { field: 'pointCount', total: AggregateField.count() },
@@ -8,23 +8,33 @@ const COUNTERS = {
 export const touchProject = projectId =>
   projects.doc(projectId).update({ updatedAt: serverTime() });
 
+const storeUnlessOutdated = async (projectId, counted) => {
+  const project = await projects.doc(projectId).get();
+  if (project.get('countedAt') > counted.countedAt) {
+    return;
+  }
+  try {
+    await project.ref.update(
+      { ...counted, updatedAt: serverTime() },
+      { lastUpdateTime: project.updateTime },
+    );
+  } catch (error) {
+    if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
+      throw error;
+    }
+    await storeUnlessOutdated(projectId, counted);
+  }
+};
+
 /**
- * Counting inside a transaction would lock every record against the crew's
- * saves. So the count is taken outside, and of two counts the later one wins.
+ * A transaction would lock every counted record against the crew's saves. So
+ * no lock is taken, and of two counts that race, the later one is kept.
  */
 export const recountProject = async (projectId, kind) => {
   const { field, total } = COUNTERS[kind];
   const count = await recordsOf(projectId, kind).aggregate({ total }).get();
-
-  await db.runTransaction(async transaction => {
-    const project = await transaction.get(projects.doc(projectId));
-    if (project.get('countedAt') > count.readTime) {
-      return;
-    }
-    transaction.update(project.ref, {
-      [field]: count.data().total,
-      countedAt: count.readTime,
-      updatedAt: serverTime(),
-    });
+  await storeUnlessOutdated(projectId, {
+    [field]: count.data().total,
+    countedAt: count.readTime,
   });
 };

@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import { ProjectContext } from '../context/ProjectContext.js';
+
+const useProject = () => useContext(ProjectContext);
+
+export default useProject;
