@@ -1,0 +1,28 @@
+import { dotted } from '../../../domain/wording.js';
+import Screen from '../../controls/Screen.js';
+import useOpen from '../../hooks/useOpen.js';
+import useProject from '../../hooks/useProject.js';
+
+/** The first screen of a project, of either type. */
+const ProjectFrame = ({ size, footer, children }) => {
+  const project = useProject();
+  const open = useOpen();
+  const edit = {
+    label: 'Edit project',
+    icon: 'pencil',
+    onPress: () => open('EditProject'),
+  };
+
+  return (
+    <Screen
+      title={project.name}
+      subtitle={dotted(size, project.client)}
+      actions={project.role === 'lead' ? [edit] : []}
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+};
+
+export default ProjectFrame;
