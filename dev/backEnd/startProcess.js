@@ -1,22 +1,26 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
-const START_TIMEOUT_MS = 180_000;
-const STOP_TIMEOUT_MS = 20_000;
+const START_TIMEOUT_MS = 300_000;
+const STOP_TIMEOUT_MS = 30_000;
 const LINES_KEPT = 40;
+
+const running = new Set();
+
+export const stopProcesses = () =>
+  Promise.all([...running].map(stop => stop()));
+
+process.on('exit', stopProcesses);
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => stopProcesses().then(() => process.exit(130)));
+}
 
 /**
  * Starts a program, and resolves once it prints a line that holds `readyText`.
- * `ended` resolves to an Error that tells how it ended, with its last lines.
+ * If it ends without being stopped, `failed` resolves to an Error with its last
+ * lines.
  */
-export const startProcess = async ({
-  name,
-  command,
-  args,
-  env,
-  readyText,
-  onLine,
-}) => {
+export const startProcess = async ({ name, command, args, env, readyText }) => {
   // In a group of its own, so that Ctrl-C reaches it once, through `stop`. A
   // second signal makes the Firebase CLI quit and leave its Java child behind.
   const child = spawn(command, args, {
@@ -28,36 +32,38 @@ export const startProcess = async ({
   const report = what =>
     new Error([`${name} ${what}`, ...lastLines].join('\n'));
 
-  const interrupt = () => child.killed || child.kill('SIGINT');
-  process.on('exit', interrupt);
-
   const ended = new Promise(resolve => {
-    child.on('error', error => resolve(report(`failed: ${error.message}`)));
+    child.on('error', error => resolve(`could not start: ${error.message}`));
     child.on('exit', (code, signal) =>
-      resolve(report(`ended with ${signal ?? `code ${code}`}`)),
+      resolve(`ended with ${signal ?? `code ${code}`}`),
     );
-  }).finally(() => process.off('exit', interrupt));
+  }).finally(() => running.delete(stop));
+  const failed = new Promise(resolve =>
+    ended.then(how => child.killed || resolve(report(how))),
+  );
 
-  const stop = async () => {
-    interrupt();
+  const stop = async (signal = 'SIGINT') => {
+    if (!child.killed) {
+      child.kill(signal);
+    }
     const overdue = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await ended;
     clearTimeout(overdue);
   };
+  running.add(stop);
 
-  await new Promise((resolve, reject) => {
-    ended.then(reject);
+  const readyLine = await new Promise((resolve, reject) => {
+    failed.then(reject);
     setTimeout(() => reject(report('did not start')), START_TIMEOUT_MS).unref();
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', line => {
         lastLines.push(line);
         lastLines.splice(0, lastLines.length - LINES_KEPT);
-        onLine?.(line);
         if (line.includes(readyText)) {
-          resolve();
+          resolve(line);
         }
       });
     }
   });
-  return { pid: child.pid, ended, stop };
+  return { readyLine, failed, stop };
 };

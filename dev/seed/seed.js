@@ -1,0 +1,64 @@
+import '../backEnd/emulatorEnvironment.js';
+import { recountProject } from '../../server/functions/refreshProject.js';
+import { withoutTriggers } from '../backEnd/emulators.js';
+import { LOGINS } from './logins.js';
+import { readLights } from './readLights.js';
+import { townRecords } from './town.js';
+import {
+  addMember,
+  addOrganisation,
+  addPerson,
+  addProject,
+  addRecords,
+  addSignInAccount,
+} from './write.js';
+
+const TOWN_SIZE = 36;
+
+const seedPeople = async () => {
+  const organisation = await addOrganisation('Alderwick Lighting');
+  const lead = await addPerson(organisation, 'lead', LOGINS.lead);
+  const worker = await addPerson(organisation, 'worker', LOGINS.worker);
+  await addPerson(organisation, 'worker', LOGINS.newcomer);
+  const leaver = await addPerson(organisation, 'worker', LOGINS.deactivated);
+  await leaver.ref.update({ active: false });
+  const lapsed = await addOrganisation('Lapsed Lamps', 'suspended');
+  await addPerson(lapsed, 'lead', LOGINS.suspended);
+  await addSignInAccount(LOGINS.uninvited);
+  return { organisation, lead, worker };
+};
+
+/** A project of the team's, with its records and their count. */
+export const seedProject = async (
+  { organisation, lead, worker },
+  fields,
+  records,
+) => {
+  const project = await addProject(organisation, lead, fields);
+  await addMember(project, worker);
+  await addRecords(project, worker, records);
+  await recountProject(project.id, 'points');
+  return project;
+};
+
+export const seed = ({ lights }) =>
+  withoutTriggers(async () => {
+    const team = await seedPeople();
+    await seedProject(
+      team,
+      {
+        name: 'Alderwick Old Town',
+        client: 'Alderwick Council',
+        jobNumber: '27-014',
+        type: 'street',
+      },
+      townRecords(TOWN_SIZE),
+    );
+    if (lights) {
+      await seedProject(
+        team,
+        { name: 'City street lights', client: 'Open data', type: 'street' },
+        { points: readLights(lights) },
+      );
+    }
+  });

@@ -1,0 +1,54 @@
+import { program } from 'commander';
+import { startEmulators } from './backEnd/emulators.js';
+import { startProcess, stopProcesses } from './backEnd/startProcess.js';
+import { HOST, PORTS, localUrl } from './local.js';
+import { startPreview } from './preview/startPreview.js';
+import { LOGINS } from './seed/logins.js';
+import { seed } from './seed/seed.js';
+
+const options = program
+  .name('npm run dev --')
+  .option('--lights <file>', 'add a project from a CSV of street lights')
+  .parse()
+  .opts();
+
+const startSeededEmulators = async () => {
+  const emulators = await startEmulators();
+  await seed(options);
+  return emulators;
+};
+
+const startMetro = () =>
+  startProcess({
+    name: 'Metro',
+    command: process.execPath,
+    args: [
+      'node_modules/react-native/cli.js',
+      'start',
+      '--no-interactive',
+      `--host=${HOST}`,
+      `--port=${PORTS.metro}`,
+    ],
+    readyText: 'Dev server ready',
+  });
+
+try {
+  console.log('Starting the emulators, Metro and the preview…');
+  const parts = await Promise.all([
+    startSeededEmulators(),
+    startMetro(),
+    startPreview(),
+  ]);
+
+  console.log(`\nPreview: ${localUrl('preview')}\n\nTest logins:`);
+  for (const { email, password, about } of Object.values(LOGINS)) {
+    console.log(`  ${email.padEnd(24)} ${password}  (${about})`);
+  }
+  console.log('\nLampwalk is ready');
+
+  throw await Promise.race(parts.map(part => part.failed));
+} catch (error) {
+  console.error(error.message);
+  await stopProcesses();
+  process.exit(1);
+}
