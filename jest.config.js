@@ -23,8 +23,10 @@ export default {
   globalSetup: '<rootDir>/test/support/startBackEnd.js',
   globalTeardown: '<rootDir>/test/support/stopBackEnd.js',
   testTimeout: 120_000,
-  // The emulators need the other cores.
-  maxWorkers: 2,
+  // One file at a time: the Firestore emulator can fail a write that lands
+  // just as any other client closes its listeners.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...shared,
@@ -46,6 +48,7 @@ export default {
       setupFiles: [
         '@shopify/flash-list/jestSetup',
         'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/support/screenSetUp.js',
       ],
     },
   ],

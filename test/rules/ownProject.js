@@ -1,3 +1,3 @@
 // A Firestore project of their own lets these tests load altered rules, and
 // write freely, without disturbing other tests or running triggers.
-process.env.GCLOUD_PROJECT = 'demo-lampwalk-rules';
+process.env.EMULATED_PROJECT = 'demo-lampwalk-rules';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
-import { signInWithEmailAndPassword } from 'firebase/auth';
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { openLocalFirebase } from '../../dev/localFirebase.js';
 import { afterThisTest } from './cleanUp.js';
@@ -8,7 +8,10 @@ import { afterThisTest } from './cleanUp.js';
 const clients = new Map();
 
 const openClient = async person => {
-  const firebase = openLocalFirebase({ name: randomUUID() });
+  const firebase = openLocalFirebase({
+    name: randomUUID(),
+    persistence: inMemoryPersistence,
+  });
   afterThisTest(() => {
     clients.delete(person);
     return deleteApp(firebase.app);

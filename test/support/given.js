@@ -1,50 +1,35 @@
 import { randomUUID } from 'node:crypto';
+import {
+  addMember,
+  addOrganisation,
+  addPerson,
+  addProject,
+  addSignInAccount,
+  stampFor,
+} from '../../dev/seed/write.js';
 import { KINDS, kindNamedBy } from '../../domain/records/kinds.js';
 import {
-  auth,
-  db,
   membersOf,
-  organisations,
-  projects,
   recordsOf,
   serverTime,
-  users,
 } from '../../server/common/firebase.js';
-import { setMembership } from '../../server/functions/setMembership.js';
 import { sampleValues } from './sampleValues.js';
 
 // Arranges data behind the product's back. Every test makes an organisation of
-// its own, so tests run side by side and nothing needs clearing.
+// its own, so nothing needs clearing.
+
+export { addMember };
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
-export const givenOrganisation = async () => {
-  const ref = await organisations.add({ name: 'Brightway', status: 'active' });
-  return { id: ref.id, ref };
-};
+const newLogin = () => ({ email: newEmail(), password: randomUUID() });
 
-export const givenSignInAccount = async (email = newEmail()) => {
-  const password = randomUUID();
-  const { uid } = await auth.createUser({ email, password });
-  return { id: uid, email, password };
-};
+export const givenOrganisation = () => addOrganisation('Brightway');
 
-export const givenPerson = async (organisation, role, displayName = role) => {
-  const account = await givenSignInAccount();
-  const ref = users.doc(account.id);
-  await ref.create({
-    email: account.email,
-    displayName,
-    role,
-    organisationId: organisation.id,
-    active: true,
-    createdAt: serverTime(),
-  });
-  return { ...account, displayName, ref };
-};
+export const givenSignInAccount = () => addSignInAccount(newLogin());
 
-export const addMember = (project, person, role = 'worker') =>
-  setMembership(db.batch(), project.id, person, role).commit();
+export const givenPerson = (organisation, role, displayName = role) =>
+  addPerson(organisation, role, { ...newLogin(), displayName });
 
 export const removeMember = (project, person) =>
   membersOf(project.id).doc(person.id).delete();
@@ -54,27 +39,13 @@ export const deactivate = person => person.ref.update({ active: false });
 export const suspend = organisation =>
   organisation.ref.update({ status: 'suspended' });
 
-export const givenProject = async (organisation, lead, fields) => {
-  const project = {
+export const givenProject = (organisation, lead, fields) =>
+  addProject(organisation, lead, {
     name: 'Harbour Road',
     client: 'Town council',
-    jobNumber: null,
     type: 'street',
     ...fields,
-  };
-  const ref = await projects.add({
-    ...project,
-    organisationId: organisation.id,
-    createdBy: lead.id,
-    pointCount: 0,
-    lampCount: 0,
-    createdAt: serverTime(),
-    editedAt: serverTime(),
-    updatedAt: serverTime(),
   });
-  await addMember(ref, lead, 'lead');
-  return { ...project, id: ref.id, ref };
-};
 
 export const givenTeam = async () => {
   const organisation = await givenOrganisation();
@@ -95,10 +66,7 @@ export const projectWithWorker = async fields => {
 /** A whole record as it is stored, but for `updatedAt`. */
 export const recordFields = (project, owner, kind, values) => ({
   ...sampleValues[kind],
-  ...KINDS[kind].serverFields,
-  projectId: project.id,
-  ownerId: owner.id,
-  updatedBy: owner.id,
+  ...stampFor(project, owner, kind),
   ...values,
 });
 

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { recordsOf } from '../../server/common/firebase.js';
 
-const PATIENCE_MS = 45_000;
+export const PATIENCE_MS = Number(process.env.TEST_PATIENCE_MS ?? 45_000);
 
 export const stored = async ({ ref }) => (await ref.get()).data();
 
