@@ -29,7 +29,7 @@ const startMetro = () =>
       `--host=${HOST}`,
       `--port=${PORTS.metro}`,
     ],
-    readyText: 'Dev server ready',
+    readyText: 'Welcome to Metro',
   });
 
 try {
