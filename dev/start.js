@@ -1,10 +1,14 @@
+import { rm } from 'node:fs/promises';
 import { program } from 'commander';
 import { startEmulators } from './backEnd/emulators.js';
+import { startMediaServer } from './backEnd/mediaServer.js';
 import { startProcess, stopProcesses } from './backEnd/startProcess.js';
 import { HOST, PORTS, localUrl } from './local.js';
 import { startPreview } from './preview/startPreview.js';
 import { LOGINS } from './seed/logins.js';
 import { seed } from './seed/seed.js';
+
+const MEDIA_FOLDER = 'build/media';
 
 const options = program
   .name('npm run dev --')
@@ -12,10 +16,16 @@ const options = program
   .parse()
   .opts();
 
-const startSeededEmulators = async () => {
+const startBackEnd = async () => {
   const emulators = await startEmulators();
+  // The emulators start empty, so no record names the last run's photos.
+  await rm(MEDIA_FOLDER, { recursive: true, force: true });
+  const media = await startMediaServer({
+    port: PORTS.media,
+    folder: MEDIA_FOLDER,
+  });
   await seed(options);
-  return emulators;
+  return [emulators, media];
 };
 
 const startMetro = () =>
@@ -33,9 +43,11 @@ const startMetro = () =>
   });
 
 try {
-  console.log('Starting the emulators, Metro and the preview…');
+  console.log(
+    'Starting the emulators, the media server, Metro and the preview…',
+  );
   const parts = await Promise.all([
-    startSeededEmulators(),
+    startBackEnd(),
     startMetro(),
     startPreview(),
   ]);
@@ -46,7 +58,7 @@ try {
   }
   console.log('\nLampwalk is ready');
 
-  throw await Promise.race(parts.map(part => part.failed));
+  throw await Promise.race(parts.flat().map(part => part.failed));
 } catch (error) {
   console.error(error.message);
   await stopProcesses();
