@@ -42,6 +42,10 @@ service cloud.firestore {
 
     // What is being written
 
+    function isId(value) {
+      return value.matches('[A-Za-z0-9_-]+') && value.size() <= 64;
+    }
+
     function isText(value, maxLength) {
       return value is string && value.size() > 0 && value.size() <= maxLength;
     }
@@ -142,15 +146,15 @@ service cloud.firestore {
       }
 
       function isReferenceTo(kind, id) {
-        return id.matches('[A-Za-z0-9_-]{1,64}') && isKept(record(kind, id));
+        return isId(id) && isKept(record(kind, id));
       }
 
       function hasParent(field, kind) {
         return isUnchanged(field) && isReferenceTo(kind, request.resource.data[field]);
       }
 
-      function isOwnersWrite() {
-        return hasAccess(projectId) && isOwner() && isStamped(projectId)
+      function isOwnersWrite(id) {
+        return hasAccess(projectId) && isOwner() && isId(id) && isStamped(projectId)
           && (resource == null || isKept(resource.data));
       }
 
@@ -179,6 +183,52 @@ service cloud.firestore {
           && hasRightStatus(point);
       }
 
+      function isBuilding(building) {
+        return hasOnlyFields(['name', 'address'])
+          && isProjectType('office')
+          && isText(building.name, 80)
+          && isOptionalText(building.address, 200);
+      }
+
+      function isFloor(floor) {
+        return hasOnlyFields(['buildingId', 'level', 'name'])
+          && hasParent('buildingId', 'buildings')
+          && isWholeNumberIn(floor.level, -20, 200)
+          && isText(floor.name, 80);
+      }
+
+      function isRoom(room) {
+        return hasOnlyFields(['floorId', 'name', 'areaM2', 'photoCount'])
+          && hasParent('floorId', 'floors')
+          && isText(room.name, 80)
+          && (room.areaM2 == null || isNumberIn(room.areaM2, 0.1, 100000))
+          && isLeftToServer('photoCount', 0);
+      }
+
+      function isLamp(lamp) {
+        return hasOnlyFields(['roomId', 'type', 'lightSource', 'powerW', 'quantity', 'mounting', 'condition', 'stationId'])
+          && hasParent('roomId', 'rooms')
+          && isText(lamp.type, 80)
+          && isLightSource(lamp.lightSource)
+          && isWholeNumberIn(lamp.powerW, 1, 2000)
+          && isWholeNumberIn(lamp.quantity, 1, 10000)
+          && lamp.mounting in ['ceiling', 'wall', 'pendant', 'recessed', 'other']
+          && isCondition(lamp.condition)
+          && (lamp.stationId == null || isReferenceTo('stations', lamp.stationId));
+      }
+
+      function isUploadReport(photo) {
+        return photo.diff(resource.data).affectedKeys().hasOnly(['uploadState', 'progress', 'updatedAt'])
+          && photo.uploadState in ['pending', 'uploading', 'uploaded', 'failed']
+          && photo.progress in [0, 1]
+          && photo.updatedAt in [resource.data.updatedAt, request.time];
+      }
+
+      function isUploadedForGood() {
+        return resource.data.uploadState != 'uploaded'
+          || (isUnchanged('uploadState') && isUnchanged('progress'));
+      }
+
       match /members/{userId} {
         allow get: if isCaller(userId);
         allow read: if hasAccess(projectId);
@@ -194,7 +244,29 @@ service cloud.firestore {
       }
 
       match /points/{id} {
-        allow create, update: if isOwnersWrite() && isPoint(request.resource.data);
+        allow create, update: if isOwnersWrite(id) && isPoint(request.resource.data);
+      }
+
+      match /buildings/{id} {
+        allow create, update: if isOwnersWrite(id) && isBuilding(request.resource.data);
+      }
+
+      match /floors/{id} {
+        allow create, update: if isOwnersWrite(id) && isFloor(request.resource.data);
+      }
+
+      match /rooms/{id} {
+        allow create, update: if isOwnersWrite(id) && isRoom(request.resource.data);
+      }
+
+      match /lamps/{id} {
+        allow create, update: if isOwnersWrite(id) && isLamp(request.resource.data);
+      }
+
+      // The server creates a photo's record, so that a room never overfills.
+      match /photos/{id} {
+        allow update: if hasAccess(projectId) && isOwner()
+          && isUploadReport(request.resource.data) && isUploadedForGood();
       }
     }
   }

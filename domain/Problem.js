@@ -17,3 +17,9 @@ export const noAccess = () => new Problem('permission-denied', 'No access');
 /** Whether the same request may well work a moment later. */
 export const isWorthRetrying = problem =>
   ['unavailable', 'deadline-exceeded'].includes(problem?.code);
+
+/** A bug's own message is not for users. */
+export const asShown = error =>
+  error instanceof Problem
+    ? error
+    : new Problem('internal', 'Something went wrong on this phone.');

@@ -1,7 +1,8 @@
 import '../backEnd/emulatorEnvironment.js';
-import { recountProject } from '../../server/functions/refreshProject.js';
+import { refreshProject } from '../../server/functions/refreshProject.js';
 import { withoutTriggers } from '../backEnd/emulators.js';
 import { LOGINS } from './logins.js';
+import { officeRecords } from './office.js';
 import { readLights } from './readLights.js';
 import { townRecords } from './town.js';
 import {
@@ -14,6 +15,7 @@ import {
 } from './write.js';
 
 const TOWN_SIZE = 36;
+const OFFICE_ROOMS = 9;
 
 const seedPeople = async () => {
   const organisation = await addOrganisation('Alderwick Lighting');
@@ -37,7 +39,7 @@ export const seedProject = async (
   const project = await addProject(organisation, lead, fields);
   await addMember(project, worker);
   await addRecords(project, worker, records);
-  await recountProject(project.id, 'points');
+  await refreshProject(project.id, Object.keys(records));
   return project;
 };
 
@@ -53,6 +55,16 @@ export const seed = ({ lights }) =>
         type: 'street',
       },
       townRecords(TOWN_SIZE),
+    );
+    await seedProject(
+      team,
+      {
+        name: 'Foundry House',
+        client: 'Foundry Estates',
+        jobNumber: '27-021',
+        type: 'office',
+      },
+      officeRecords(OFFICE_ROOMS),
     );
     if (lights) {
       await seedProject(

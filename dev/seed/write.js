@@ -10,11 +10,10 @@ import {
   serverTime,
   users,
 } from '../../server/common/firebase.js';
+import { writeInBatches } from '../../server/common/writeInBatches.js';
 import { setMembership } from '../../server/functions/setMembership.js';
 
 // Writes straight to the emulators, for the seed, the tests and the benchmarks.
-
-const BATCH_SIZE = 500;
 
 export const addOrganisation = async (name, status = 'active') => {
   const ref = await organisations.add({ name, status });
@@ -71,16 +70,12 @@ export const stampFor = (project, owner, kind) => ({
 /** `recordsByKind` holds each record's `id` and its values, as a form has them. */
 export const addRecords = async (project, owner, recordsByKind) => {
   for (const [kind, records] of Object.entries(recordsByKind)) {
-    for (let start = 0; start < records.length; start += BATCH_SIZE) {
-      const batch = db.batch();
-      for (const record of records.slice(start, start + BATCH_SIZE)) {
-        batch.set(recordsOf(project.id, kind).doc(record.id), {
-          ...validate(KINDS[kind].schema, record),
-          ...stampFor(project, owner, kind),
-          updatedAt: serverTime(),
-        });
-      }
-      await batch.commit();
-    }
+    await writeInBatches(records, (batch, record) =>
+      batch.set(recordsOf(project.id, kind).doc(record.id), {
+        ...validate(KINDS[kind].schema, record),
+        ...stampFor(project, owner, kind),
+        updatedAt: serverTime(),
+      }),
+    );
   }
 };

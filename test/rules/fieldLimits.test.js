@@ -10,7 +10,29 @@ const text = max => ({
 });
 const optionalText = max => ({ ...text(max), good: [...text(max).good, null] });
 
+const requiredText = max => ({
+  ...text(max),
+  bad: [...text(max).bad, '', null],
+});
+
 const LIMITS = {
+  buildings: { name: requiredText(80), address: optionalText(200) },
+  floors: {
+    name: requiredText(80),
+    level: { good: [-20, 200], bad: [-21, 201, 1.5, null] },
+  },
+  rooms: {
+    name: requiredText(80),
+    areaM2: { good: [0.1, 100_000, null], bad: [0, 100_001] },
+  },
+  lamps: {
+    type: requiredText(80),
+    lightSource: { good: ['fluorescent'], bad: ['gas', null] },
+    powerW: { good: [1, 2000], bad: [0, 2001, null] },
+    quantity: { good: [1, 10_000], bad: [0, 10_001, 1.5, null] },
+    mounting: { good: ['wall'], bad: ['floor', null] },
+    condition: { good: ['fair'], bad: ['rusty', null] },
+  },
   points: {
     lat: { good: [-90, 90], bad: [-90.1, 90.1, null] },
     lng: { good: [-180, 180], bad: [-180.1, 180.1, null] },

@@ -1,6 +1,11 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import { givenRecord, projectWithWorker } from '../support/given.js';
-import { changeAs, createAs } from './underRules.js';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import {
+  givenRecord,
+  projectWithWorker,
+  recordFields,
+} from '../support/given.js';
+import { changeAs, createAs, dbOf } from './underRules.js';
 
 let project, lead, worker;
 
@@ -62,4 +67,15 @@ test('an office project takes no points', async () => {
   const office = await projectWithWorker({ type: 'office' });
 
   await assertFails(createAs(office.worker, office.project, 'points'));
+});
+
+test('a record cannot have an id that the server would refuse to delete', async () => {
+  const point = {
+    ...recordFields(project, worker, 'points'),
+    updatedAt: serverTimestamp(),
+  };
+
+  await assertFails(
+    setDoc(doc(dbOf(worker), project.ref.path, 'points', 'with space'), point),
+  );
 });

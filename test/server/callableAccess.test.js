@@ -69,6 +69,17 @@ const CALLS = [
     input: ({ project, actor }) => projectInput(project.id, actor),
   },
   { name: 'correctRecord', allowed: MEMBERS, input: correction },
+  { name: 'previewDelete', allowed: MEMBERS, input: pointInput },
+  { name: 'deleteRecord', allowed: MEMBERS, input: pointInput },
+  {
+    name: 'reservePhotos',
+    allowed: MEMBERS,
+    input: async scene => ({
+      projectId: scene.project.id,
+      pointId: (await pointInput(scene)).id,
+      photos: [{ id: 'photo', width: 4, height: 3 }],
+    }),
+  },
 ];
 
 describe.each(CALLS)('$name', ({ name, purpose = '', allowed, input }) => {

@@ -8,6 +8,7 @@ import {
   stampFor,
 } from '../../dev/seed/write.js';
 import { KINDS, kindNamedBy } from '../../domain/records/kinds.js';
+import { storageKeyOf } from '../../domain/records/photos.js';
 import {
   membersOf,
   recordsOf,
@@ -111,4 +112,31 @@ export const givenCircuit = async (project, owner, number = 1) => {
     circuitId: circuit.id,
   };
   return { station, cabinet, circuit, ids };
+};
+
+/** An office project with one building, floor and room. */
+export const officeWithRoom = async () => {
+  const scene = await projectWithWorker({
+    type: 'office',
+    name: 'Head office',
+  });
+  const add = (kind, values) =>
+    givenRecord(scene.project, scene.worker, kind, values);
+  const building = await add('buildings');
+  const floor = await add('floors', { buildingId: building.id });
+  const room = await add('rooms', { floorId: floor.id });
+  return { ...scene, building, floor, room, add };
+};
+
+/** A Photo record, uploaded unless `values` say otherwise. */
+export const givenPhoto = async (project, owner, values) => {
+  const ref = recordsOf(project.id, 'photos').doc();
+  const storageKey = storageKeyOf(project.id, ref.id);
+  await ref.create({
+    ...recordFields(project, owner, 'photos', values),
+    storageKey,
+    createdAt: serverTime(),
+    updatedAt: serverTime(),
+  });
+  return { id: ref.id, ref, storageKey };
 };

@@ -1,0 +1,12 @@
+/** `Map.groupBy`, which Hermes lacks. */
+export const groupBy = (rows, keyOf) => {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(row);
+  }
+  return groups;
+};
