@@ -1,7 +1,9 @@
+import { createPhotoPicker, createResizer } from './camera.js';
 import { createConnection } from './connection.js';
 import { createFiles } from './files.js';
 import { createLinks } from './links.js';
 import { createLocation } from './location.js';
+import { createFakeMediaStore } from './mediaStore.js';
 import { createPermissions } from './permissions.js';
 import { createStorage } from './storage.js';
 
@@ -18,6 +20,9 @@ export const createPhone = () => {
     location: createLocation(),
     links: createLinks(),
     files,
+    photoPicker: createPhotoPicker(files),
+    resizer: createResizer(files),
+    mediaStore: createFakeMediaStore(),
     shareSheet: {
       shared,
       share: async file => {

@@ -1,9 +1,41 @@
-/** The phone's files, in memory. */
-export const createFiles = () => {
-  const exports = new Map();
+const NO_SUCH_FILE = 'ENOENT: no such file or directory';
 
-  return {
+/**
+ * The phone's files, in memory. Changing `home` moves the app's folder, as an
+ * iOS update does.
+ */
+export const createFiles = () => {
+  const temporary = new Map();
+  const kept = new Map();
+  const exports = new Map();
+  let made = 0;
+
+  const files = {
+    home: 'file:///app',
+    temporary,
+    kept,
     exports,
+
+    addTemporary: contents => {
+      const uri = files.temporaryUriFor(contents);
+      temporary.set(uri, contents);
+      return uri;
+    },
+    temporaryUriFor: () => `file:///cache/${++made}.jpg`,
+
+    keep: async (uri, path) => {
+      if (!temporary.has(uri)) {
+        throw new Error(NO_SUCH_FILE);
+      }
+      kept.set(path, temporary.get(uri));
+      temporary.delete(uri);
+    },
+    discard: async uri => temporary.delete(uri),
+    uriOf: path => `${files.home}/${path}`,
+    exists: async path => kept.has(path),
+    remove: async path => kept.delete(path),
+    uploadable: async path => kept.get(path),
+
     writeExport: async (name, contents, encoding) => {
       const uri = `file:///cache/exports/${encodeURIComponent(name)}`;
       exports.set(uri, { contents, encoding });
@@ -11,4 +43,5 @@ export const createFiles = () => {
     },
     clearExports: async () => exports.clear(),
   };
+  return files;
 };

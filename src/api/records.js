@@ -5,7 +5,9 @@ import {
   runTransaction,
 } from 'firebase/firestore';
 import { requireKept } from '../../domain/records/checkSave.js';
-import { answerTo } from './problems.js';
+import { childKindsOf } from '../../domain/records/kinds.js';
+import { call } from './call.js';
+import { TIMEOUT_MS, answerTo } from './problems.js';
 import { toRow, watchRows } from './snapshots.js';
 
 export const recordsOf = (db, projectId, kind) =>
@@ -33,3 +35,16 @@ export const loadRecords = async ({ db }, { projectId, kind }) => {
   );
   return docs.map(toRow);
 };
+
+const CASCADE_TIMEOUT_MS = 60_000;
+
+export const previewDelete = (firebase, target) =>
+  call(firebase, 'previewDelete', target);
+
+export const deleteRecord = (firebase, target) =>
+  call(
+    firebase,
+    'deleteRecord',
+    target,
+    childKindsOf(target.kind).length > 0 ? CASCADE_TIMEOUT_MS : TIMEOUT_MS,
+  );

@@ -1,42 +1,49 @@
 import { createContext, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { useDispatch } from 'react-redux';
 import { openWorkspace } from '../controllers/openWorkspace.js';
 import useAccount from '../hooks/useAccount.js';
+import useOnline from '../hooks/useOnline.js';
 import useServices from '../hooks/useServices.js';
+import { uploadsChanged, uploadsClosed } from '../store/uploads.js';
 
 export const WorkspaceContext = createContext(null);
 
 /** Provides the signed-in person's workspace, or null while there is none. */
 export const WorkspaceProvider = ({ children }) => {
   const services = useServices();
+  const dispatch = useDispatch();
+  const online = useOnline();
   const { showBoundary } = useErrorBoundary();
   const { user, barrier } = useAccount();
   const [opened, setOpened] = useState(null);
   const userId = user?.id;
-  const isCurrent = Boolean(userId) && opened?.userId === userId;
+  const workspace = userId && opened?.userId === userId ? opened : null;
 
   useEffect(() => {
-    if (userId) {
-      openWorkspace({ services, userId }).then(
-        workspace => setOpened({ userId, workspace }),
-        showBoundary,
-      );
+    if (!userId) {
+      return undefined;
     }
-  }, [services, showBoundary, userId]);
+    const onUploads = view => dispatch(uploadsChanged(view));
+    const opening = openWorkspace({ services, userId, onUploads });
+    opening.then(setOpened, showBoundary);
+    return () => {
+      opening.then(({ uploads }) => uploads.stop(), showBoundary);
+      dispatch(uploadsClosed());
+      setOpened(null);
+    };
+  }, [dispatch, services, showBoundary, userId]);
+
+  useEffect(() => {
+    workspace?.uploads.setOnline(online);
+  }, [online, workspace]);
 
   // By the time this runs the screens are gone, and no list is saved again.
   useEffect(() => {
-    if (!isCurrent || barrier) {
-      opened?.workspace.lists.clear();
+    if (!workspace || barrier) {
+      opened?.lists.clear();
     }
-    if (!isCurrent) {
-      setOpened(null);
-    }
-  }, [barrier, isCurrent, opened]);
+  }, [barrier, opened, workspace]);
 
-  return (
-    <WorkspaceContext value={isCurrent ? opened.workspace : null}>
-      {children}
-    </WorkspaceContext>
-  );
+  return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
 };
