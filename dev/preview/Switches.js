@@ -5,6 +5,14 @@ const denial = name => (phone, on) => {
 const SWITCHES = {
   Offline: (phone, on) => phone.connection.set(!on),
   'Location denied': denial('location'),
+  'Camera denied': denial('camera'),
+  'Photo library denied': denial('photos'),
+  'Slow uploads': (phone, on) => {
+    phone.mediaStore.stepMs = on ? 1500 : 0;
+  },
+  'Failing uploads': (phone, on) => {
+    phone.mediaStore.failing = on;
+  },
   'Poor GPS fix': (phone, on) => {
     phone.location.position.accuracyM = on ? 65 : 4;
   },

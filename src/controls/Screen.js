@@ -5,9 +5,17 @@ import IconButton from './IconButton.js';
 import OfflineBanner from './OfflineBanner.js';
 import Page from './Page.js';
 import Text from './Text.js';
+import UnsentBar from './UnsentBar.js';
 
 /** A Page inside the navigator. `actions` are `{ label, icon, onPress }`. */
-const Screen = ({ title, subtitle, actions = [], footer, children }) => {
+const Screen = ({
+  title,
+  subtitle,
+  figure,
+  actions = [],
+  footer,
+  children,
+}) => {
   const navigation = useNavigation();
   const isTab = navigation.getState().type === 'tab';
 
@@ -31,6 +39,11 @@ const Screen = ({ title, subtitle, actions = [], footer, children }) => {
           </Text>
         )}
       </View>
+      {figure && (
+        <Text kind="figure" color="onPlate" style={styles.figure}>
+          {figure}
+        </Text>
+      )}
       {actions.map(action => (
         <IconButton key={action.label} color="onPlate" {...action} />
       ))}
@@ -40,6 +53,7 @@ const Screen = ({ title, subtitle, actions = [], footer, children }) => {
   return (
     <Page plate={plate} footer={footer} aboveTabs={isTab}>
       <OfflineBanner />
+      <UnsentBar />
       {children}
     </Page>
   );
@@ -53,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   titles: { flex: 1, padding: space.xs },
+  figure: { paddingHorizontal: space.md },
   tabTitles: { paddingLeft: space.md },
 });
 

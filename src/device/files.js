@@ -6,7 +6,6 @@ import {
   exists,
   mkdir,
   moveFile,
-  readdir,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -48,8 +47,7 @@ export const files = {
   uriOf: path => toUri(kept(path)),
   exists: path => exists(kept(path)),
   remove: path => unlinkIfPresent(kept(path)),
-  list: async folder =>
-    (await exists(kept(folder))) ? readdir(kept(folder)) : [],
+
   uploadable: async path => ({ uri: toUri(kept(path)) }),
 
   writeExport: async (name, contents, encoding) => {

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Problem } from '../../domain/Problem.js';
+import { Problem, asShown } from '../../domain/Problem.js';
 import useServices from './useServices.js';
 
 /** Runs one job at a time, so a second tap does nothing, and keeps its failure. */
@@ -19,14 +19,10 @@ const useAction = () => {
     try {
       await job();
     } catch (error) {
-      if (error instanceof Problem) {
-        setProblem(error);
-      } else {
+      if (!(error instanceof Problem)) {
         crashReporter.report(error);
-        setProblem(
-          new Problem('internal', 'Something went wrong on this phone.'),
-        );
       }
+      setProblem(asShown(error));
     } finally {
       running.current = false;
       setBusy(false);

@@ -6,10 +6,20 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
+import BuildingFormScreen from '../features/Office/BuildingFormScreen.js';
+import BuildingScreen from '../features/Office/BuildingScreen.js';
+import FloorFormScreen from '../features/Office/FloorFormScreen.js';
+import FloorScreen from '../features/Office/FloorScreen.js';
+import LampFormScreen from '../features/Office/LampFormScreen.js';
+import RoomFormScreen from '../features/Office/RoomFormScreen.js';
+import RoomScreen from '../features/Office/RoomScreen.js';
+import GalleryScreen from '../features/Photos/GalleryScreen.js';
+import UnsentScreen from '../features/Photos/UnsentScreen.js';
+import ViewerScreen from '../features/Photos/ViewerScreen.js';
+import PointFormScreen from '../features/Point/PointFormScreen.js';
 import EditProjectScreen from '../features/Projects/EditProjectScreen.js';
 import NewProjectScreen from '../features/Projects/NewProjectScreen.js';
-import PointFormScreen from '../features/Point/PointFormScreen.js';
-import StreetProjectScreen from '../features/Street/StreetProjectScreen.js';
+import ProjectScreen from '../features/Projects/ProjectScreen.js';
 import InviteScreen from '../features/Team/InviteScreen.js';
 import TeammateScreen from '../features/Team/TeammateScreen.js';
 import TeamScreen from '../features/Team/TeamScreen.js';
@@ -59,12 +69,22 @@ const AppNavigator = ({ link }) => {
           <Stack.Screen name="Team" component={TeamScreen} />
           <Stack.Screen name="Teammate" component={TeammateScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="Unsent" component={UnsentScreen} />
         </Stack.Group>
 
         <Stack.Group screenLayout={projectLayout}>
-          <Stack.Screen name="Project" component={StreetProjectScreen} />
+          <Stack.Screen name="Project" component={ProjectScreen} />
           <Stack.Screen name="EditProject" component={EditProjectScreen} />
           <Stack.Screen name="PointForm" component={PointFormScreen} />
+          <Stack.Screen name="Building" component={BuildingScreen} />
+          <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
+          <Stack.Screen name="Floor" component={FloorScreen} />
+          <Stack.Screen name="FloorForm" component={FloorFormScreen} />
+          <Stack.Screen name="Room" component={RoomScreen} />
+          <Stack.Screen name="RoomForm" component={RoomFormScreen} />
+          <Stack.Screen name="LampForm" component={LampFormScreen} />
+          <Stack.Screen name="Gallery" component={GalleryScreen} />
+          <Stack.Screen name="Viewer" component={ViewerScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -71,3 +71,10 @@ export const openProjectAs = async (person, project, phone = newPhone()) => {
 
 /** Everything in the phone's storage, as one text. */
 export const storageOf = phone => [...phone.storage.values.values()].join();
+
+/** Walks from the project list into the room of `officeWithRoom`. */
+export const walkToRoom = async ({ project, building, floor, room }) => {
+  for (const { name } of [project, building, floor, room]) {
+    await tap(name);
+  }
+};

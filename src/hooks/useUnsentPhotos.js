@@ -1,0 +1,5 @@
+import { useSelector } from 'react-redux';
+
+const useUnsentPhotos = () => useSelector(state => state.uploads.photos);
+
+export default useUnsentPhotos;
