@@ -236,7 +236,7 @@ service cloud.firestore {
 
       function isRecordKind(kind) {
         return kind in ['stations', 'cabinets', 'circuits', 'templates', 'points',
-          'buildings', 'floors', 'rooms', 'lamps', 'photos'];
+          'buildings', 'floors', 'rooms', 'lamps', 'photos', 'deletedPoints'];
       }
 
       match /{kind}/{id} {

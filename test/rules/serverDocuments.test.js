@@ -51,6 +51,14 @@ const DOCUMENTS = {
     listers: MEMBERS,
     change: { role: 'lead' },
   },
+  'a note of a deleted point': {
+    path: ({ project }) => `${project.ref.path}/deletedPoints/one`,
+    readers: MEMBERS,
+    listers: MEMBERS,
+  },
+  'a retired photo id': {
+    path: ({ project }) => `${project.ref.path}/retiredPhotos/one`,
+  },
   'an unknown kind of record': {
     path: ({ project }) => `${project.ref.path}/secrets/one`,
   },

@@ -1,9 +1,23 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { childKindsOf } from '../../../domain/records/kinds.js';
-import { recordsOf } from '../../common/firebase.js';
+import { recordsOf, serverTime } from '../../common/firebase.js';
 import { writeInBatches } from '../../common/writeInBatches.js';
 import { discardPhoto } from '../photos/discardPhoto.js';
 import { childIdsOf } from './relatives.js';
+
+const deleteOne = (batch, { projectId, kind, id }) => {
+  if (kind === 'photos') {
+    discardPhoto(batch, projectId, id);
+    return;
+  }
+  batch.delete(recordsOf(projectId, kind).doc(id));
+  if (kind === 'points') {
+    // Phones fetch only the points that changed, and learn of a delete from this.
+    batch.set(recordsOf(projectId, 'deletedPoints').doc(id), {
+      updatedAt: serverTime(),
+    });
+  }
+};
 
 /** Lists the children of marked parents, and marks those that have children too. */
 const claimChildren = async (parents, kind) => {
@@ -43,9 +57,7 @@ export const cascade = async marked => {
     );
   }
   await writeInBatches(ids, (batch, id) =>
-    kind === 'photos'
-      ? discardPhoto(batch, projectId, id)
-      : batch.delete(recordsOf(projectId, kind).doc(id)),
+    deleteOne(batch, { projectId, kind, id }),
   );
   return deleted;
 };

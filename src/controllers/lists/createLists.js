@@ -1,3 +1,4 @@
+import { watchPoints } from '../../api/points.js';
 import { watchProjects } from '../../api/projectList.js';
 import { watchRecords } from '../../api/records.js';
 import { watchTeam } from '../../api/team.js';
@@ -38,8 +39,10 @@ export const createLists = ({ firebase, shelf, userId, onError }) => {
     records: (projectId, kind) =>
       shared(
         `${projectId}/${kind}`,
-        (onRows, onProblem) =>
-          watchRecords(firebase, { projectId, kind }, onRows, onProblem),
+        (onRows, onProblem, known) =>
+          kind === 'points'
+            ? watchPoints(firebase, { projectId, known }, onRows, onProblem)
+            : watchRecords(firebase, { projectId, kind }, onRows, onProblem),
         () => copies.openRecords(projectId, kind),
       ),
 

@@ -26,29 +26,34 @@ export const createLiveList = ({ watch, openCopy, onError }) => {
       rows => copy.save(rows).catch(onError),
       SAVE_EVERY_MS,
     );
-    let wantsCopy = true;
+    let stopWatching;
+    let isStopped = false;
 
-    copy.load().then(rows => {
-      if (rows && wantsCopy) {
-        publish({ ...UNKNOWN, rows, loaded: true });
-      }
-    }, onError);
+    const onRows = rows => {
+      publish({ ...UNKNOWN, rows, loaded: true, fresh: true });
+      saveSoon(rows);
+    };
+    const onProblem = problem => publish({ ...UNKNOWN, problem });
 
-    const stopWatching = watch(
-      rows => {
-        wantsCopy = false;
-        publish({ ...UNKNOWN, rows, loaded: true, fresh: true });
-        saveSoon(rows);
-      },
-      problem => {
-        wantsCopy = false;
-        publish({ ...UNKNOWN, problem });
-      },
-    );
+    copy
+      .load()
+      .catch(error => {
+        onError(error);
+        return null;
+      })
+      .then(known => {
+        if (isStopped) {
+          return;
+        }
+        stopWatching = watch(onRows, onProblem, known);
+        if (known) {
+          publish({ ...UNKNOWN, rows: known, loaded: true });
+        }
+      });
 
     stop = () => {
-      wantsCopy = false;
-      stopWatching();
+      isStopped = true;
+      stopWatching?.();
       saveSoon.flush();
       saveSoon.cancel();
       publish(UNKNOWN);
