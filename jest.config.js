@@ -16,7 +16,7 @@ const UNTRANSPILED = [
 const shared = {
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
-  setupFilesAfterEnv: ['<rootDir>/test/support/cleanUp.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUp.js'],
 };
 
 export default {

@@ -30,6 +30,12 @@
         height: 100%;
         overflow: clip;
       }
+      /* As on a phone, a covered screen keeps its size. With rows of no height,
+         a list would render every one of them. */
+      #app [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #switches {
         display: none;
       }

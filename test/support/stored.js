@@ -1,9 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { recordsOf } from '../../server/common/firebase.js';
 
-// Now and then the Firestore emulator garbles a listener's stream, after which
-// the client stays away for up to 90 s. Lower this to see failures sooner.
-export const PATIENCE_MS = Number(process.env.TEST_PATIENCE_MS ?? 110_000);
+// Enough for a cold function on a slow machine. Lower it to see failures sooner.
+export const PATIENCE_MS = Number(process.env.TEST_PATIENCE_MS ?? 90_000);
 
 export const stored = async ({ ref }) => (await ref.get()).data();
 

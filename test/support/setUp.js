@@ -1,0 +1,4 @@
+import './cleanUp.js';
+import { mendGarbledStreams } from '../../dev/backEnd/mendGarbledStreams.js';
+
+mendGarbledStreams();
