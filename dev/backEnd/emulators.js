@@ -15,7 +15,11 @@ export const startEmulators = () => {
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
     ],
-    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+    env: {
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      // Each call in progress is a process. The usual 50 would swamp a laptop.
+      FUNCTIONS_EMULATOR_PARALLEL: '8',
+    },
     readyText: 'All emulators ready',
   });
 };

@@ -66,13 +66,25 @@ export class PhotoStore extends DataStore {
 
   async checkAndKeep(key, length) {
     const bytes = await this.disk.readPart(key, length);
-    const thumbnail = await thumbnailOf(bytes).catch(async refusal => {
-      await this.disk.remove(key);
-      throw refusal;
-    });
-    await this.disk.keepPart(key, length, thumbnail);
-    // A photo deleted on its way is no success. Its note removes the files.
-    await requireRecord(key);
+    // Side by side, as the phone's link idles meanwhile. All of them end before
+    // the lock is given back.
+    const outcomes = await Promise.allSettled([
+      // A photo deleted on its way is no success. Its note removes the files.
+      requireRecord(key),
+      thumbnailOf(bytes).then(
+        thumbnail => this.disk.writeThumbnail(key, thumbnail),
+        async refusal => {
+          await this.disk.remove(key);
+          throw refusal;
+        },
+      ),
+      this.disk.flushPart(key, length),
+    ]);
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) {
+      throw failure.reason;
+    }
+    await this.disk.keepPart(key, length);
   }
 
   /** Removes all that is held for a key, and cuts off an upload in progress. */

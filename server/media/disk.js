@@ -78,18 +78,15 @@ export const openDisk = async ({ folder: root, keepFreeBytes }) => {
 
     readPart: (key, length) => fs.readFile(partOf(key, length)),
 
-    /** The rename comes last, so a crash never leaves half a photo under its name. */
-    keepPart: async (key, length, thumbnail) => {
-      await fs.writeFile(pathOf(key, THUMBNAIL), thumbnail);
-      const part = partOf(key, length);
-      const written = [
-        part,
-        pathOf(key, THUMBNAIL),
-        dirname(pathOf(key)),
-        root,
-      ];
-      await Promise.all(written.map(flush));
-      await fs.rename(part, pathOf(key, PHOTO));
+    flushPart: (key, length) =>
+      Promise.all([partOf(key, length), dirname(pathOf(key)), root].map(flush)),
+
+    writeThumbnail: (key, bytes) =>
+      fs.writeFile(pathOf(key, THUMBNAIL), bytes, { flush: true }),
+
+    /** A rename, so that a crash never leaves half a photo under its name. */
+    keepPart: async (key, length) => {
+      await fs.rename(partOf(key, length), pathOf(key, PHOTO));
       await flush(pathOf(key));
     },
   };
