@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { choiceField, idField, optional, textField } from '../fields.js';
+import { listed } from '../wording.js';
 import { luminaireSchema, poleSchema } from './equipment.js';
 
 /** A GPS fix worse than this gets a warning, but can still be saved. */
@@ -7,15 +8,17 @@ export const GOOD_ACCURACY_M = 30;
 
 const NO_LOCATION = 'Set the location by GPS, on the map or by address';
 
-export const latitudeField = z
+const latitudeField = z
   .number(NO_LOCATION)
   .min(-90, 'Latitude must be −90 to 90')
   .max(90, 'Latitude must be −90 to 90');
 
-export const longitudeField = z
+const longitudeField = z
   .number(NO_LOCATION)
   .min(-180, 'Longitude must be −180 to 180')
   .max(180, 'Longitude must be −180 to 180');
+
+export const spotSchema = z.object({ lat: latitudeField, lng: longitudeField });
 
 const isEmpty = value => String(value ?? '').trim() === '';
 
@@ -32,10 +35,13 @@ export const missingFrom = point =>
     .filter(([, value]) => isEmpty(value))
     .map(([name]) => name);
 
-export const pointSchema = z
-  .object({
-    lat: latitudeField,
-    lng: longitudeField,
+export const describeStatus = point => {
+  const missing = missingFrom(point);
+  return missing.length === 0 ? 'Complete' : `Draft: lacks ${listed(missing)}`;
+};
+
+export const pointSchema = spotSchema
+  .extend({
     locationSource: choiceField('location source', ['gps', 'map', 'address']),
     gpsAccuracyM: optional(z.number().min(0).max(1_000_000)),
     address: optional(textField('Address', 200)),

@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { Problem } from '../../domain/Problem.js';
+import { loadAddresses } from './loadAddresses.js';
 import {
   createOrganisation,
   listOrganisations,
@@ -50,6 +51,11 @@ program
   .command('activate-organisation <id>')
   .description('let its people work again')
   .action(statusAction('active'));
+
+program
+  .command('load-addresses <file>')
+  .description('add a CSV with the OpenAddresses columns to the address index')
+  .action(file => loadAddresses(file, console.log));
 
 try {
   await program.parseAsync();

@@ -7,3 +7,5 @@ export { reservePhotos } from './photos/reservePhotos.js';
 export { saveProject } from './saveProject.js';
 export { recordCreated, recordUpdated } from './triggers.js';
 export { updateTeammate } from './updateTeammate.js';
+export { reverseGeocode } from './addresses/reverseGeocode.js';
+export { searchAddresses } from './addresses/searchAddresses.js';

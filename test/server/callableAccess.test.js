@@ -9,6 +9,7 @@ import {
   suspend,
 } from '../support/given.js';
 import {
+  ACTIVE_PEOPLE,
   MEMBERS,
   ORGANISATION_LEADS,
   sceneWith,
@@ -69,6 +70,16 @@ const CALLS = [
     input: ({ project, actor }) => projectInput(project.id, actor),
   },
   { name: 'correctRecord', allowed: MEMBERS, input: correction },
+  {
+    name: 'reverseGeocode',
+    allowed: ACTIVE_PEOPLE,
+    input: () => ({ lat: 1, lng: 1 }),
+  },
+  {
+    name: 'searchAddresses',
+    allowed: ACTIVE_PEOPLE,
+    input: () => ({ text: 'mill' }),
+  },
   { name: 'previewDelete', allowed: MEMBERS, input: pointInput },
   { name: 'deleteRecord', allowed: MEMBERS, input: pointInput },
   {
