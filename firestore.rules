@@ -72,7 +72,7 @@ service cloud.firestore {
 
     function isPole(pole) {
       return pole.keys().hasOnly(['number', 'material', 'heightM', 'armLengthM', 'condition'])
-        && isOptionalText(pole.number, 40)
+        && isOptionalText(pole.get('number', null), 40)
         && pole.material in [null, 'steel', 'concrete', 'aluminium', 'wood', 'composite', 'other']
         && (pole.heightM == null || isNumberIn(pole.heightM, 2, 30))
         && (pole.armLengthM == null || isNumberIn(pole.armLengthM, 0, 20))
@@ -158,6 +158,34 @@ service cloud.firestore {
           && (resource == null || isKept(resource.data));
       }
 
+      function isStation(station) {
+        return hasOnlyFields(['name', 'code'])
+          && isText(station.name, 80)
+          && isOptionalText(station.code, 40);
+      }
+
+      function isCabinet(cabinet) {
+        return hasOnlyFields(['stationId', 'name'])
+          && hasParent('stationId', 'stations')
+          && isText(cabinet.name, 80);
+      }
+
+      function isCircuit(circuit) {
+        return hasOnlyFields(['cabinetId', 'name', 'phase'])
+          && hasParent('cabinetId', 'cabinets')
+          && isText(circuit.name, 80)
+          && circuit.phase in [null, 'L1', 'L2', 'L3', '3P'];
+      }
+
+      function isTemplate(template) {
+        return hasOnlyFields(['name', 'pole', 'luminaire'])
+          && isProjectType('street')
+          && isText(template.name, 80)
+          && isPole(template.pole)
+          && template.pole.get('number', null) == null
+          && isLuminaire(template.luminaire);
+      }
+
       function hasSoundPowerConnection(point) {
         return (point.stationId == null || isReferenceTo('stations', point.stationId))
           && (point.cabinetId == null || (isReferenceTo('cabinets', point.cabinetId)
@@ -241,6 +269,22 @@ service cloud.firestore {
 
       match /{kind}/{id} {
         allow read: if isRecordKind(kind) && hasAccess(projectId);
+      }
+
+      match /stations/{id} {
+        allow create, update: if isOwnersWrite(id) && isStation(request.resource.data);
+      }
+
+      match /cabinets/{id} {
+        allow create, update: if isOwnersWrite(id) && isCabinet(request.resource.data);
+      }
+
+      match /circuits/{id} {
+        allow create, update: if isOwnersWrite(id) && isCircuit(request.resource.data);
+      }
+
+      match /templates/{id} {
+        allow create, update: if isOwnersWrite(id) && isTemplate(request.resource.data);
       }
 
       match /points/{id} {

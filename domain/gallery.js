@@ -1,4 +1,4 @@
-import { PHOTOS_PER_ROOM, holderOf } from './records/photos.js';
+import { PHOTOS_PER_ROOM, holderOf, isSamePlace } from './records/photos.js';
 
 /**
  * The photos of one room or point, in the order picked: its Photo `records`,
@@ -11,10 +11,7 @@ export const galleryOf = ({
   uploads: { photos, outcomes },
 }) => {
   const { field, id } = holderOf(place);
-  const queuedHere = photos.filter(
-    photo =>
-      photo.place.projectId === place.projectId && photo.place[field] === id,
-  );
+  const queuedHere = photos.filter(photo => isSamePlace(photo.place, place));
   const queuedTile = queued => ({
     id: queued.photoId,
     queued,

@@ -6,6 +6,7 @@ import {
 } from './office.js';
 import { pointSchema } from './points.js';
 import { cabinetSchema, circuitSchema, stationSchema } from './power.js';
+import { templateSchema } from './templates.js';
 
 /**
  * The kinds of record that a project holds, by collection name.
@@ -20,6 +21,11 @@ export const KINDS = {
   stations: { noun: 'station', schema: stationSchema },
   cabinets: { noun: 'cabinet', schema: cabinetSchema, parent: 'stationId' },
   circuits: { noun: 'circuit', schema: circuitSchema, parent: 'cabinetId' },
+  templates: {
+    noun: 'template',
+    schema: templateSchema,
+    projectType: 'street',
+  },
   points: {
     noun: 'point',
     schema: pointSchema,

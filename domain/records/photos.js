@@ -9,3 +9,6 @@ export const holderOf = ({ roomId, pointId }) =>
   roomId
     ? { kind: 'rooms', field: 'roomId', id: roomId }
     : { kind: 'points', field: 'pointId', id: pointId };
+
+export const isSamePlace = (a, b) =>
+  a.projectId === b.projectId && holderOf(a).id === holderOf(b).id;

@@ -16,6 +16,17 @@ const requiredText = max => ({
 });
 
 const LIMITS = {
+  stations: { name: requiredText(80), code: optionalText(40) },
+  cabinets: { name: requiredText(80) },
+  circuits: {
+    name: requiredText(80),
+    phase: { good: ['L1', '3P', null], bad: ['L4'] },
+  },
+  templates: {
+    name: requiredText(80),
+    'pole.heightM': { good: [2, null], bad: [45] },
+    'luminaire.count': { good: [8, null], bad: [9] },
+  },
   buildings: { name: requiredText(80), address: optionalText(200) },
   floors: {
     name: requiredText(80),

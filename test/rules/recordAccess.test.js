@@ -10,7 +10,7 @@ import { givenParentFor, givenRecord } from '../support/given.js';
 import { MEMBERS, NOBODY, OWNER } from '../support/personas.js';
 import { changeAs, createAs, testAccess } from './underRules.js';
 
-describe.each(['points', 'buildings', 'floors', 'rooms', 'lamps'])(
+describe.each(Object.keys(KINDS).filter(kind => kind !== 'photos'))(
   '%s',
   kind => {
     const testKind = (action, allowed, attempt) =>

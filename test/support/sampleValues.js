@@ -32,6 +32,7 @@ export const sampleValues = {
     uploadState: 'uploaded',
     progress: 1,
   },
+  templates: { name: 'Main road', pole: { ...pole, number: null }, luminaire },
   points: {
     lat: 52.1,
     lng: 21.2,
