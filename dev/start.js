@@ -13,6 +13,7 @@ const MEDIA_FOLDER = 'build/media';
 const options = program
   .name('npm run dev --')
   .option('--lights <file>', 'add a project from a CSV of street lights')
+  .option('--addresses <file>', 'add a CSV of addresses to the index')
   .parse()
   .opts();
 

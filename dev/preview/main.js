@@ -6,6 +6,7 @@ import App from '../../src/App.js';
 import { localUrl } from '../local.js';
 import { openLocalFirebase } from '../localFirebase.js';
 import { createPhone } from '../standIns/createPhone.js';
+import { createMap } from '../standIns/map.js';
 import { createDownloadingShareSheet } from './downloadingShareSheet.js';
 import { drawPhotos } from './drawnPhotos.js';
 import Switches from './Switches.js';
@@ -35,6 +36,7 @@ phone.mediaStore.stepMs = 0;
 
 const services = {
   ...phone,
+  MapView: createMap(phone.location),
   storage: createAsyncStorage('lampwalk'),
   shareSheet: createDownloadingShareSheet(phone.files),
   crashReporter: { report: error => console.error(error) },

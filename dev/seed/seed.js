@@ -1,10 +1,14 @@
 import '../backEnd/emulatorEnvironment.js';
+import {
+  loadAddresses,
+  storeAddresses,
+} from '../../server/admin/loadAddresses.js';
 import { refreshProject } from '../../server/functions/refreshProject.js';
 import { withoutTriggers } from '../backEnd/emulators.js';
 import { LOGINS } from './logins.js';
 import { officeRecords } from './office.js';
 import { readLights } from './readLights.js';
-import { townRecords } from './town.js';
+import { townPlaces, townRecords } from './town.js';
 import {
   addMember,
   addOrganisation,
@@ -43,7 +47,7 @@ export const seedProject = async (
   return project;
 };
 
-export const seed = ({ lights }) =>
+export const seed = ({ lights, addresses }) =>
   withoutTriggers(async () => {
     const team = await seedPeople();
     await seedProject(
@@ -66,6 +70,10 @@ export const seed = ({ lights }) =>
       },
       officeRecords(OFFICE_ROOMS),
     );
+    await storeAddresses(townPlaces(TOWN_SIZE));
+    if (addresses) {
+      await loadAddresses(addresses, console.log);
+    }
     if (lights) {
       await seedProject(
         team,

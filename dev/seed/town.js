@@ -22,7 +22,7 @@ const streetName = street => {
   return round === 0 ? name : `${name} ${round + 1}`;
 };
 
-/** `count` places, each with a house `number`, a `street` and a position. */
+/** `count` places, each with an `address` and a position. */
 export const townPlaces = count => {
   const perStreet = Math.ceil(Math.sqrt(count));
   const middle = (perStreet - 1) / 2;
@@ -30,8 +30,7 @@ export const townPlaces = count => {
     const street = Math.floor(index / perStreet);
     const along = index % perStreet;
     return {
-      number: String(2 * along + 1),
-      street: streetName(street),
+      address: `${2 * along + 1} ${streetName(street)}, Alderwick`,
       lat: TOWN_CENTRE.lat + (street - middle) * BETWEEN_STREETS,
       lng: TOWN_CENTRE.lng + (along - middle) * BETWEEN_POLES,
     };
@@ -55,6 +54,7 @@ const TEMPLATES = [
 
 /** The records of a street project with `pointCount` points, by kind. */
 export const townRecords = pointCount => ({
+  templates: TEMPLATES,
   stations: [{ id: 'north', name: 'North substation', code: 'ST-04' }],
   cabinets: [1, 2].map(n => ({
     id: `cabinet-${n}`,
@@ -67,16 +67,15 @@ export const townRecords = pointCount => ({
     name: `Circuit ${n}`,
     phase: `L${n}`,
   })),
-  points: townPlaces(pointCount).map(({ number, street, lat, lng }, index) => {
+  points: townPlaces(pointCount).map((place, index) => {
     const feed = (index % 2) + 1;
     const { pole, luminaire } = TEMPLATES[feed - 1];
     return {
       id: `point-${index}`,
-      lat,
-      lng,
+      ...place,
       locationSource: 'gps',
       gpsAccuracyM: 4,
-      address: `${number} ${street}, Alderwick`,
+
       pole: { ...pole, number: `A-${index + 1}` },
       luminaire,
       stationId: 'north',

@@ -13,13 +13,14 @@ const Screen = ({
   subtitle,
   figure,
   actions = [],
+  toolbar,
   footer,
   children,
 }) => {
   const navigation = useNavigation();
   const isTab = navigation.getState().type === 'tab';
 
-  const plate = (
+  const header = (
     <View style={styles.header}>
       {!isTab && (
         <IconButton
@@ -51,7 +52,16 @@ const Screen = ({
   );
 
   return (
-    <Page plate={plate} footer={footer} aboveTabs={isTab}>
+    <Page
+      plate={
+        <>
+          {header}
+          {toolbar}
+        </>
+      }
+      footer={footer}
+      aboveTabs={isTab}
+    >
       <OfflineBanner />
       <UnsentBar />
       {children}

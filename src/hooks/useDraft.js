@@ -20,7 +20,7 @@ export const useDraftBase = draftName =>
  * restart changes neither a new record's id nor what counts as a conflict.
  * `extraFields` are the form's own, which the thing being edited does not have.
  */
-const useDraft = ({ draftName, schema, original, extraFields }) => {
+const useDraft = ({ draftName, schema, original, extraFields, onClosed }) => {
   const { notebook } = useWorkspace();
   const navigation = useNavigation();
   const note = noteFor(draftName);
@@ -62,11 +62,16 @@ const useDraft = ({ draftName, schema, original, extraFields }) => {
     isClosed: () => closed.current,
     startOver: reloaded => {
       const newBase = { ...reloaded, ...extraFields };
-      form.reset(newBase);
+      const extras = Object.keys(extraFields ?? {}).map(name => [
+        name,
+        form.getValues(name),
+      ]);
+      form.reset({ ...newBase, ...Object.fromEntries(extras) });
       setBase(newBase);
     },
     close: () => {
       closed.current = true;
+      onClosed?.(form.getValues());
       notebook.remove(note);
       notebook.remove(OPEN_FORM);
     },

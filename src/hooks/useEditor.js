@@ -27,7 +27,14 @@ const CONFLICT = {
  * `save({ base, values, overwrite })` fails with the code `aborted` on a
  * conflict, and `reload(base)` resolves to the server's copy.
  */
-const useEditor = ({ save, reload, onSaved, returnsTo, ...draftOptions }) => {
+const useEditor = ({
+  save,
+  reload,
+  beforeSave,
+  onSaved,
+  returnsTo,
+  ...draftOptions
+}) => {
   const navigation = useNavigation();
   const ask = useAsk();
   const action = useAction();
@@ -72,7 +79,11 @@ const useEditor = ({ save, reload, onSaved, returnsTo, ...draftOptions }) => {
     }
   };
 
-  const submit = () => action.run(form.handleSubmit(sendOrSettleConflict));
+  const submit = () =>
+    action.run(async () => {
+      await beforeSave?.();
+      await form.handleSubmit(sendOrSettleConflict)();
+    });
 
   return {
     form,

@@ -17,12 +17,18 @@ import GalleryScreen from '../features/Photos/GalleryScreen.js';
 import UnsentScreen from '../features/Photos/UnsentScreen.js';
 import ViewerScreen from '../features/Photos/ViewerScreen.js';
 import PointFormScreen from '../features/Point/PointFormScreen.js';
+import CabinetFormScreen from '../features/Power/CabinetFormScreen.js';
+import CircuitFormScreen from '../features/Power/CircuitFormScreen.js';
+import PowerNetworkScreen from '../features/Power/PowerNetworkScreen.js';
+import StationFormScreen from '../features/Power/StationFormScreen.js';
 import EditProjectScreen from '../features/Projects/EditProjectScreen.js';
 import NewProjectScreen from '../features/Projects/NewProjectScreen.js';
 import ProjectScreen from '../features/Projects/ProjectScreen.js';
 import InviteScreen from '../features/Team/InviteScreen.js';
 import TeammateScreen from '../features/Team/TeammateScreen.js';
 import TeamScreen from '../features/Team/TeamScreen.js';
+import TemplateFormScreen from '../features/Templates/TemplateFormScreen.js';
+import TemplatesScreen from '../features/Templates/TemplatesScreen.js';
 import useColors from '../hooks/useColors.js';
 import HomeTabs from './HomeTabs.js';
 import { guardedLayout, projectLayout } from './layouts.js';
@@ -76,6 +82,12 @@ const AppNavigator = ({ link }) => {
           <Stack.Screen name="Project" component={ProjectScreen} />
           <Stack.Screen name="EditProject" component={EditProjectScreen} />
           <Stack.Screen name="PointForm" component={PointFormScreen} />
+          <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+          <Stack.Screen name="PowerNetwork" component={PowerNetworkScreen} />
+          <Stack.Screen name="StationForm" component={StationFormScreen} />
+          <Stack.Screen name="CabinetForm" component={CabinetFormScreen} />
+          <Stack.Screen name="CircuitForm" component={CircuitFormScreen} />
           <Stack.Screen name="Building" component={BuildingScreen} />
           <Stack.Screen name="BuildingForm" component={BuildingFormScreen} />
           <Stack.Screen name="Floor" component={FloorScreen} />

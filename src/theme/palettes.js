@@ -1,7 +1,7 @@
 const shared = {
   onPlate: '#FFFFFF',
   onPlateMuted: '#C3CAC4',
-  platePressed: '#3A403C',
+  platePressed: '#313633',
   caution: '#FFD43B',
   onBright: '#131614',
   scrim: 'rgba(0, 0, 0, 0.62)',

@@ -1,3 +1,4 @@
+import '../support/listeners.js';
 import { withoutTriggers } from '../../dev/backEnd/emulators.js';
 import { townRecords } from '../../dev/seed/town.js';
 import { addRecords } from '../../dev/seed/write.js';

@@ -1,3 +1,4 @@
+import '../support/listeners.js';
 import { watchProjects } from '../../src/api/projectList.js';
 import { afterThisTest } from '../support/cleanUp.js';
 import { clientOf } from '../support/clients.js';

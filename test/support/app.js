@@ -4,6 +4,7 @@ import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { openLocalFirebase } from '../../dev/localFirebase.js';
 import { createPhone } from '../../dev/standIns/createPhone.js';
+import { createMap } from '../../dev/standIns/map.js';
 import App from '../../src/App.js';
 import { afterThisTest } from './cleanUp.js';
 import { tap, tapTab, type } from './hands.js';
@@ -23,6 +24,7 @@ export const killApp = async () => {
 /** A test fails if the app sends a crash report that the test has not taken. */
 export const newPhone = () => {
   const phone = { ...createPhone(), name: randomUUID() };
+  phone.MapView = createMap(phone.location);
   afterThisTest(async () => {
     await killApp();
     expect(phone.crashReporter.reports).toEqual([]);

@@ -1,3 +1,4 @@
+import { isSamePlace } from '../../../domain/records/photos.js';
 import { openLedger } from './ledger.js';
 import { createRunner } from './runner.js';
 import { createSteps, failure } from './steps.js';
@@ -66,6 +67,31 @@ export const openUploadQueue = async ({
           state: 'preparing',
         })),
       ),
+
+    /** Readies a point's photo, which its form holds until the point is saved. */
+    hold: async picture => {
+      const photo = { id: newId(), chosenAt: Date.now() };
+      const file = await steps.prepare({ ...photo, picture });
+      files.discard(picture.uri).catch(onError);
+      return { ...photo, ...file };
+    },
+
+    /** It takes the place of any photo of that point which is still unsent. */
+    addHeld: async (place, photo) => {
+      if (!ledger.get(photo.id)) {
+        const replaced = ledger
+          .all()
+          .filter(other => isSamePlace(other.place, place));
+        await enqueue([{ ...photo, place, state: 'waiting' }]);
+        replaced.forEach(({ id }) => remove(id));
+      }
+    },
+
+    discardHeld: ({ id, path }) => {
+      if (!ledger.get(id)) {
+        files.remove(path).catch(onError);
+      }
+    },
 
     retry,
     retryAll: () => ledger.all().forEach(({ id }) => retry(id)),

@@ -1,13 +1,9 @@
 import { Problem, asShown } from '../../../domain/Problem.js';
-import { holderOf } from '../../../domain/records/photos.js';
+import { isSamePlace } from '../../../domain/records/photos.js';
 import { createJobs } from './jobs.js';
 import { failure } from './steps.js';
 
 const UPLOADS_AT_ONCE = 2;
-
-const inSamePlace = (a, b) =>
-  a.place.projectId === b.place.projectId &&
-  holderOf(a.place).id === holderOf(b.place).id;
 
 /** Decides which step each photo takes next, and writes down how it went. */
 export const createRunner = ({ ledger, steps, api, files, onError }) => {
@@ -136,7 +132,11 @@ export const createRunner = ({ ledger, steps, api, files, onError }) => {
       unreserved.length > 0 &&
       jobs.count('reserve') + jobs.count('clear') === 0
     ) {
-      reserve(unreserved.filter(photo => inSamePlace(photo, unreserved[0])));
+      reserve(
+        unreserved.filter(photo =>
+          isSamePlace(photo.place, unreserved[0].place),
+        ),
+      );
     }
     idle('waiting')
       .filter(photo => photo.reserved)

@@ -10,6 +10,7 @@ import Scroll from '../Scroll.js';
 const FormScreen = ({
   editor,
   saveLabel = 'Save',
+  aboveSave,
   children,
   ...screenProps
 }) => {
@@ -21,6 +22,7 @@ const FormScreen = ({
     <>
       {hasErrors && <Notice message="Not saved. Check the fields in red." />}
       {problem && <Notice message={problem.message} />}
+      {!hasErrors && !problem && aboveSave}
       <Button
         kind="main"
         label={isWorthRetrying(problem) ? 'Retry' : saveLabel}

@@ -3,7 +3,7 @@ import Input from '../Input.js';
 import Field from './Field.js';
 
 /** Holds the text as typed; the form's schema makes a number of it, if need be. */
-const TextField = ({ name, label, ...inputProps }) => {
+const TextField = ({ name, label, onTyped, ...inputProps }) => {
   const { field, fieldState } = useController({ name });
 
   return (
@@ -14,7 +14,10 @@ const TextField = ({ name, label, ...inputProps }) => {
         label={label}
         invalid={fieldState.invalid}
         value={String(field.value ?? '')}
-        onChangeText={text => field.onChange(text || null)}
+        onChangeText={text => {
+          field.onChange(text || null);
+          onTyped?.();
+        }}
         onBlur={field.onBlur}
       />
     </Field>

@@ -1,46 +1,96 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { centreOf } from '../../../domain/map/regions.js';
 import { coordinatesOf } from '../../../domain/pointList.js';
+import { GOOD_ACCURACY_M } from '../../../domain/records/points.js';
+import { dotted } from '../../../domain/wording.js';
 import Button from '../../controls/Button.js';
 import TextField from '../../controls/form/TextField.js';
 import Notice from '../../controls/Notice.js';
 import PermissionNotice from '../../controls/PermissionNotice.js';
 import Section from '../../controls/Section.js';
+import SideBySide from '../../controls/SideBySide.js';
 import Text from '../../controls/Text.js';
-import useGps from '../../hooks/useGps.js';
+import useServices from '../../hooks/useServices.js';
+import AddressSearch from './AddressSearch.js';
+import PinMap from './PinMap.js';
 
-const LocationSection = () => {
+const LocationSection = ({ placement, startRegion }) => {
+  const hasMap = Boolean(useServices().MapView);
   const form = useFormContext();
-  const [lat, lng, accuracyM] = useWatch({
-    name: ['lat', 'lng', 'gpsAccuracyM'],
+  const { error } = useController({ name: 'lat' }).fieldState;
+  const [lat, lng, source, accuracyM] = useWatch({
+    name: ['lat', 'lng', 'locationSource', 'gpsAccuracyM'],
   });
-  const gps = useGps(fix => {
-    form.setValue('lat', fix.lat);
-    form.setValue('lng', fix.lng);
-    form.setValue('locationSource', 'gps');
-    form.setValue('gpsAccuracyM', fix.accuracyM);
-    form.clearErrors(['lat', 'lng', 'locationSource']);
-  });
-  const problem = gps.problem ?? form.formState.errors.lat;
+  const [isSearching, setSearching] = useState(false);
+  const { gps, addressHint } = placement;
+
+  const spot = lat === null ? null : { lat, lng };
+  const origin = {
+    gps: `GPS ±${accuracyM} m`,
+    map: 'Pin',
+    address: 'From the address',
+  }[source];
+  const problem = gps.problem ?? error;
 
   return (
     <Section title="Location">
-      <Button
-        label="Use GPS"
-        icon="crosshairs-gps"
-        busy={gps.busy}
-        disabled={gps.permission.denied}
-        onPress={gps.locate}
-      />
+      <SideBySide>
+        <Button
+          label="Use GPS"
+          icon="crosshairs-gps"
+          busy={gps.busy}
+          disabled={gps.permission.denied}
+          onPress={gps.locate}
+        />
+        <Button label="Find address" onPress={() => setSearching(true)} />
+      </SideBySide>
       {gps.permission.denied && (
-        <PermissionNotice message="Lampwalk may not use your precise location." />
+        <PermissionNotice message="GPS is off, as Lampwalk may not use your precise location." />
       )}
       {problem && <Notice message={problem.message} />}
-      {lat !== null && (
-        <Text>
-          {coordinatesOf({ lat, lng })} · GPS ±{Math.ceil(accuracyM)} m
+      {accuracyM > GOOD_ACCURACY_M && (
+        <Notice
+          tone="warning"
+          message={`This fix may be ${accuracyM} m out. Try again, move the pin, or keep it.`}
+        />
+      )}
+      {hasMap && (
+        <PinMap
+          lat={lat}
+          lng={lng}
+          source={source}
+          startRegion={startRegion}
+          showsWorker={gps.permission.granted}
+          onPlace={placement.placePin}
+        />
+      )}
+      {spot && <Text kind="label">{dotted(coordinatesOf(spot), origin)}</Text>}
+      {hasMap && (
+        <Text kind="detail" color="muted">
+          {spot
+            ? 'To move the pin, tap the map, or hold and drag it.'
+            : 'Or tap the map to place the pin.'}
         </Text>
       )}
-      <TextField name="address" label="Address" autoCapitalize="words" />
+      <TextField
+        name="address"
+        label="Address"
+        autoCapitalize="words"
+        onTyped={() => form.setValue('isAddressTyped', true)}
+      />
+      {addressHint && (
+        <Text aria-live="polite" kind="detail" color="muted">
+          {addressHint}
+        </Text>
+      )}
+      {isSearching && (
+        <AddressSearch
+          near={spot ?? (startRegion && centreOf(startRegion))}
+          onPick={placement.placeAtAddress}
+          onClose={() => setSearching(false)}
+        />
+      )}
     </Section>
   );
 };

@@ -1,33 +1,26 @@
-import { BLANK_EQUIPMENT } from '../../../domain/records/equipment.js';
-import FormScreen from '../../controls/form/FormScreen.js';
+import EquipmentFields from '../../controls/form/EquipmentFields.js';
+import RecordFormScreen from '../../controls/form/RecordFormScreen.js';
 import TextField from '../../controls/form/TextField.js';
-import useRecordEditor from '../../hooks/useRecordEditor.js';
-import EquipmentFields from './EquipmentFields.js';
 import LocationSection from './LocationSection.js';
+import PhotoSection from './PhotoSection.js';
+import PowerSection from './PowerSection.js';
+import Shortcuts from './Shortcuts.js';
+import StatusLine from './StatusLine.js';
+import usePointEditor from './usePointEditor.js';
 
-const BLANK = {
-  ...BLANK_EQUIPMENT,
-  lat: null,
-  lng: null,
-  locationSource: null,
-  gpsAccuracyM: null,
-  address: null,
-  stationId: null,
-  cabinetId: null,
-  circuitId: null,
-  notes: null,
-};
-
-const PointFormScreen = () => {
-  const editor = useRecordEditor({ kind: 'points', blank: BLANK });
+const PointFormScreen = ({ route }) => {
+  const { editor, placement, waitForPhoto } = usePointEditor();
 
   return (
-    <FormScreen
-      title={editor.isNew ? 'New point' : 'Edit point'}
-      editor={editor}
-    >
-      <LocationSection />
+    <RecordFormScreen editor={editor} aboveSave={<StatusLine />}>
+      <Shortcuts />
+      <LocationSection
+        placement={placement}
+        startRegion={route.params.region}
+      />
       <EquipmentFields hasPoleNumber />
+      <PowerSection />
+      <PhotoSection pointId={editor.base.id} onPreparing={waitForPhoto} />
       <TextField
         name="notes"
         label="Notes"
@@ -35,7 +28,7 @@ const PointFormScreen = () => {
         autoCorrect
         scrollEnabled={false}
       />
-    </FormScreen>
+    </RecordFormScreen>
   );
 };
 

@@ -1,6 +1,6 @@
 import { coordinatesOf, pointName } from '../../../domain/pointList.js';
 import { describeEquipment } from '../../../domain/records/equipment.js';
-import { capitalised, dotted } from '../../../domain/wording.js';
+import { describeStatus } from '../../../domain/records/points.js';
 import Row from '../../controls/Row.js';
 import StatusMark from './StatusMark.js';
 
@@ -10,7 +10,8 @@ const PointRow = ({ point, onPress }) => (
     title={pointName(point)}
     details={[
       point.address ?? coordinatesOf(point),
-      dotted(capitalised(point.status), describeEquipment(point)),
+      describeEquipment(point),
+      describeStatus(point),
     ]}
     onPress={onPress}
   />

@@ -3,10 +3,10 @@ import {
   LIGHT_SOURCES,
   MATERIALS,
 } from '../../../domain/records/equipment.js';
-import ChoiceField from '../../controls/form/ChoiceField.js';
-import TextField from '../../controls/form/TextField.js';
-import Section from '../../controls/Section.js';
-import SideBySide from '../../controls/SideBySide.js';
+import ChoiceField from './ChoiceField.js';
+import TextField from './TextField.js';
+import Section from '../Section.js';
+import SideBySide from '../SideBySide.js';
 
 const EquipmentFields = ({ hasPoleNumber = false }) => (
   <>

@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import { addressAt } from '../../api/addresses.js';
+import useGps from '../../hooks/useGps.js';
+import useServices from '../../hooks/useServices.js';
+
+const LOOKING = 'Looking up the address…';
+const NONE_NEARBY = 'No address is known here. Type it instead.';
+const NO_ANSWER = 'The address could not be looked up. Type it instead.';
+
+/**
+ * Sets a point form's location, and fills in its address. Whatever the user did
+ * last wins over an answer that comes later.
+ */
+const usePlacement = form => {
+  const { firebase } = useServices();
+  const lookUp = useRef(null);
+  const [addressHint, setAddressHint] = useState(null);
+
+  const fillAddress = address => {
+    const [shown, isTyped] = form.getValues(['address', 'isAddressTyped']);
+    if (!isTyped || !shown) {
+      form.setValue('address', address);
+      form.setValue('foundAddress', address);
+      form.setValue('isAddressTyped', false);
+    }
+  };
+
+  const lookUpAddress = spot => {
+    // What was found for the previous spot must not stay if this one finds nothing.
+    if (form.getValues('address') === form.getValues('foundAddress')) {
+      fillAddress(null);
+    }
+    const settle = (address, hint) => {
+      if (lookUp.current === request) {
+        setAddressHint(address ? null : hint);
+        if (address) {
+          fillAddress(address);
+        }
+      }
+    };
+    const request = addressAt(firebase, spot).then(
+      address => settle(address, NONE_NEARBY),
+      () => settle(null, NO_ANSWER),
+    );
+    lookUp.current = request;
+    setAddressHint(LOOKING);
+  };
+
+  const place = (locationSource, { lat, lng, accuracyM }) => {
+    gps.cancel();
+    form.setValue('lat', lat);
+    form.setValue('lng', lng);
+    form.setValue('locationSource', locationSource);
+    form.setValue(
+      'gpsAccuracyM',
+      locationSource === 'gps' ? Math.ceil(accuracyM) : null,
+    );
+    form.clearErrors(['lat', 'lng', 'locationSource']);
+  };
+
+  const placeAndLookUp = locationSource => spot => {
+    place(locationSource, spot);
+    lookUpAddress(spot);
+  };
+
+  const gps = useGps(placeAndLookUp('gps'));
+
+  return {
+    gps,
+    addressHint,
+    placePin: placeAndLookUp('map'),
+    placeAtAddress: match => {
+      place('address', match);
+      lookUp.current = null;
+      setAddressHint(null);
+      form.setValue('isAddressTyped', false);
+      fillAddress(match.address);
+    },
+    /** A save waits for this, unless the user has typed an address. */
+    addressSettled: () =>
+      form.getValues('isAddressTyped') ? null : lookUp.current,
+  };
+};
+
+export default usePlacement;

@@ -1,4 +1,0 @@
-import './cleanUp.js';
-import { mendGarbledStreams } from '../../dev/backEnd/mendGarbledStreams.js';
-
-mendGarbledStreams();
