@@ -19,7 +19,7 @@ const Toolbar = ({ items, style }) => {
               role={selected === undefined ? 'button' : 'tab'}
               aria-label={label}
               aria-selected={selected}
-              onPress={() => onPress()}
+              onPress={() => onPress?.()}
               style={({ pressed }) => [
                 styles.item,
                 selected && styles.selected,

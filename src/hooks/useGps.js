@@ -10,23 +10,36 @@ const useGps = onFix => {
   const permission = usePermission('location');
   const { run, busy, problem } = useAction();
   const search = useRef(null);
+  const outcome = useRef(null);
 
   const cancel = () => search.current?.abort();
   useEffect(() => cancel, []);
 
-  const locate = () =>
-    run(async () => {
-      search.current = new AbortController();
-      const { signal } = search.current;
-      if ((await permission.request()) && !signal.aborted) {
-        const fix = await findPosition(location, signal);
-        if (fix) {
-          onFix(fix);
-        }
+  const find = async () => {
+    search.current = new AbortController();
+    const { signal } = search.current;
+    if ((await permission.request()) && !signal.aborted) {
+      const fix = await findPosition(location, signal);
+      if (fix) {
+        onFix(fix);
       }
+    }
+  };
+
+  const locate = () =>
+    run(() => {
+      outcome.current = find();
+      return outcome.current;
     });
 
-  return { locate, cancel, busy, problem, permission };
+  return {
+    locate,
+    cancel,
+    settled: () => outcome.current,
+    busy,
+    problem,
+    permission,
+  };
 };
 
 export default useGps;

@@ -17,7 +17,7 @@ export const type = {
   brand: { ...engraved, fontSize: 40, letterSpacing: 3 },
   figure: { ...condensed, fontSize: 28 },
   title: { ...condensed, fontSize: 23 },
-  action: { ...engraved, fontSize: 18 },
+  action: { ...engraved, fontSize: 17, letterSpacing: 0.4 },
   plate: { ...engraved, fontSize: 14 },
   strong: { fontSize: 17, fontWeight: '700' },
   body: { fontSize: 17 },

@@ -35,7 +35,7 @@ test('the next pole on a circuit takes six taps and no typing', async () => {
   await savePoint(street);
 
   await tap('+ Point');
-  await locateByGps();
+  await tap('Use GPS');
   await tap('Apply template');
   await tap('Main road');
   await tap('Last circuit');

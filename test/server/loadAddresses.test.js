@@ -30,6 +30,8 @@ test.each([
   ],
   ['lower-case headers', CLEAN.replace(HEADER, HEADER.toLowerCase())],
   ['a byte-order mark and CRLF', `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['mixed line ends', `${HEADER}\r\n\r\n,,,,\n${CLEAN}`],
+  ['an exponent', CLEAN.replace('-71.1', '-7.11E+01')],
   ['empty rows', `\n${CLEAN.replaceAll('\n', '\n\n,,,,\n')}`],
   ['a title row', `Addresses; all of them\n${CLEAN}`],
 ])('%s gives the same index', async (_, text) => {

@@ -11,7 +11,12 @@ const HEADER_WITHIN_LINES = 20;
 async function* textOf(file) {
   const bytes = Readable.toWeb(createReadStream(file));
   try {
-    yield* bytes.pipeThrough(new TextDecoderStream('utf-8', { fatal: true }));
+    for await (const text of bytes.pipeThrough(
+      new TextDecoderStream('utf-8', { fatal: true }),
+    )) {
+      // Papa Parse keeps to the first line end that it sees, and files get joined.
+      yield text.replace(/\r\n?/g, '\n');
+    }
   } catch (error) {
     throw new Problem(
       'invalid-argument',

@@ -1,4 +1,4 @@
-const DECIMAL = /^[-+]?\d*\.?\d+$/;
+const DECIMAL = /^[-+]?\d*\.?\d+(e[-+]?\d+)?$/i;
 
 export const NOT_DEGREES = 'LON or LAT is not in degrees';
 

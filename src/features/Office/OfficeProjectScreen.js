@@ -20,6 +20,7 @@ const OfficeProjectScreen = () => {
   return (
     <ProjectFrame
       size={counted(lampCount, 'lamp')}
+      tools={[{ label: 'Buildings', icon: 'office-building', selected: true }]}
       footer={
         <Button
           kind="main"

@@ -76,9 +76,13 @@ const usePlacement = form => {
       form.setValue('isAddressTyped', false);
       fillAddress(match.address);
     },
-    /** A save waits for this, unless the user has typed an address. */
-    addressSettled: () =>
-      form.getValues('isAddressTyped') ? null : lookUp.current,
+    /** A save waits for a fix and an address that are on their way. */
+    settled: async () => {
+      await gps.settled();
+      if (!form.getValues('isAddressTyped')) {
+        await lookUp.current;
+      }
+    },
   };
 };
 

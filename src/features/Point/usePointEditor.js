@@ -29,7 +29,7 @@ const usePointEditor = () => {
     blank: BLANK,
     extraFields: { newPhoto: null, foundAddress: null, isAddressTyped: false },
     beforeSave: () =>
-      Promise.allSettled([placement.addressSettled(), photoReady.current]),
+      Promise.allSettled([placement.settled(), photoReady.current]),
     onSaved: async ({ base, values, typed: { newPhoto } }) => {
       lastConnection.remember(values);
       if (newPhoto) {
