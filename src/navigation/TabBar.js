@@ -2,6 +2,7 @@ import Toolbar from '../controls/Toolbar.js';
 
 const ICONS = {
   Projects: 'clipboard-text',
+  Resources: 'lightning-bolt',
   Export: 'export-variant',
   Settings: 'cog',
 };
