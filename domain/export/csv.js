@@ -17,8 +17,8 @@ export const toCsv = (table, rows) => {
     BYTE_ORDER_MARK +
     Papa.unparse(lines, {
       escapeFormulae: FORMULA,
-      // Spreadsheets may split at these too.
-      quotes: value => /[;\t]/.test(value),
+      // All text, as spreadsheets may also split at a semicolon or a tab.
+      quotes: value => typeof value === 'string',
     })
   );
 };

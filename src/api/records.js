@@ -1,9 +1,4 @@
-import {
-  collection,
-  doc,
-  getDocsFromServer,
-  runTransaction,
-} from 'firebase/firestore';
+import { collection, doc, runTransaction } from 'firebase/firestore';
 import { requireKept } from '../../domain/records/checkSave.js';
 import { childKindsOf } from '../../domain/records/kinds.js';
 import { call } from './call.js';
@@ -27,13 +22,6 @@ export const loadRecord = async ({ db }, target) => {
   );
   requireKept(target.kind, snapshot.data());
   return toRow(snapshot);
-};
-
-export const loadRecords = async ({ db }, { projectId, kind }) => {
-  const { docs } = await answerTo(
-    getDocsFromServer(recordsOf(db, projectId, kind)),
-  );
-  return docs.map(toRow);
 };
 
 const CASCADE_TIMEOUT_MS = 60_000;
