@@ -41,7 +41,7 @@ export const WorkspaceProvider = ({ children }) => {
   // By the time this runs the screens are gone, and no list is saved again.
   useEffect(() => {
     if (!workspace || barrier) {
-      opened?.lists.clear();
+      opened?.clearCopies();
     }
   }, [barrier, opened, workspace]);
 

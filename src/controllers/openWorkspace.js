@@ -10,14 +10,19 @@ export const openWorkspace = async ({ services, userId, onUploads }) => {
   const onError = crashReporter.report;
   const shelf = services.shelf.within('people').within(userId);
 
+  const lists = createLists({
+    firebase,
+    shelf: shelf.within('lists'),
+    userId,
+    onError,
+  });
+
   return {
     userId,
-    lists: createLists({
-      firebase,
-      shelf: shelf.within('lists'),
-      userId,
-      onError,
-    }),
+    lists,
+    /** Takes what came from the server off the phone. Unsent work stays. */
+    clearCopies: () =>
+      Promise.all([lists.clear(), files.clearExports()]).catch(onError),
     notebook: await openNotebook(shelf.within('notebook'), onError),
     uploads: await openUploadQueue({
       api: photoApi(firebase),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native/pure';
 import { connectAuthEmulator } from 'firebase/auth';
-import { PROJECT_ID } from '../../dev/local.js';
+import { HOST, PROJECT_ID } from '../../dev/local.js';
 import { openFirebase } from '../../src/api/openFirebase.js';
 import {
   launch,
@@ -10,7 +10,7 @@ import {
   signIn,
   storageOf,
 } from '../support/app.js';
-import { brokenServerUrl } from '../support/brokenServer.js';
+import { droppingPort } from '../support/brokenServer.js';
 import { givenTeam, projectWithWorker } from '../support/given.js';
 import { expectText, tap, type } from '../support/hands.js';
 import { passwordMailsTo } from '../support/mailbox.js';
@@ -33,7 +33,7 @@ test('a wrong password shows the service’s own error', async () => {
 });
 
 test('a connection that carries nothing counts as no connection', async () => {
-  const url = await brokenServerUrl();
+  const url = `http://${HOST}:${await droppingPort()}`;
   launch(newPhone(), settings => {
     const firebase = openFirebase({
       ...settings,

@@ -46,6 +46,8 @@ export const expectValue = (label, value) =>
 export const expectInOrder = (pattern, texts) =>
   waitFor(() =>
     expect(
-      screen.queryAllByText(pattern).map(text => text.props.children),
+      screen
+        .queryAllByText(pattern)
+        .map(text => [text.props.children].flat().join('')),
     ).toEqual(texts),
   );

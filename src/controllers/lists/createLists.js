@@ -47,6 +47,6 @@ export const createLists = ({ firebase, shelf, userId, onError }) => {
       ),
 
     /** Takes them off the phone. Call it once no screen shows a list. */
-    clear: () => copies.clear().catch(onError),
+    clear: copies.clear,
   };
 };
