@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import GoogleMarker from './GoogleMarker.js';
+import { properRegion, regionWithin } from './mapRegion.js';
 
 const MOVE_MS = 300;
 
@@ -21,27 +22,41 @@ const GoogleMap = ({
   ref,
 }) => {
   const map = useRef(null);
+  const readyMap = useRef(null);
   const shownRegion = useRef(initialRegion);
-  const wantedRegion = useRef(null);
+  const earlyMove = useRef(null);
   const scheme = dark ? 'dark' : 'light';
 
+  // Until the map is ready, Android drops a move, and iOS may have no size to
+  // fit it to.
   const moveTo = region => {
-    wantedRegion.current = region;
-    map.current.animateToRegion(region, MOVE_MS);
+    const isReady = readyMap.current === map.current;
+    earlyMove.current = isReady ? null : region;
+    if (isReady) {
+      map.current.animateToRegion(region, MOVE_MS);
+    }
   };
   useImperativeHandle(ref, () => ({ moveTo }));
 
-  // Android drops a move that comes before the map is ready.
-  const repeatEarlyMove = () => {
-    if (wantedRegion.current) {
-      moveTo(wantedRegion.current);
+  const report = region => {
+    // A map that is not laid out yet has no width.
+    if (region.longitudeDelta > 0) {
+      shownRegion.current = region;
+      onRegionChange?.(region);
     }
   };
 
-  const finishMove = region => {
-    shownRegion.current = region;
-    wantedRegion.current = null;
-    onRegionChange?.(region);
+  const start = () => {
+    readyMap.current = map.current;
+    // The map shows more than `initialRegion`, and may say so only once moved.
+    // The request fails only for a map that has gone meanwhile.
+    map.current.getMapBoundaries().then(
+      bounds => report(regionWithin(bounds)),
+      () => {},
+    );
+    if (earlyMove.current) {
+      moveTo(earlyMove.current);
+    }
   };
 
   const press = event => onPress?.(spotOf(event));
@@ -61,8 +76,8 @@ const GoogleMap = ({
       moveOnMarkerPress={false}
       rotateEnabled={false}
       pitchEnabled={false}
-      onMapReady={repeatEarlyMove}
-      onRegionChangeComplete={finishMove}
+      onMapReady={start}
+      onRegionChangeComplete={region => report(properRegion(region))}
       onPress={press}
       onPoiClick={press}
     >

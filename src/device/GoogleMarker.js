@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
@@ -14,15 +14,23 @@ const GoogleMarker = ({ lat, lng, label, onPress, view }) => {
     return () => clearTimeout(timer);
   }, []);
 
+  const marker = useRef(null);
+  const press = () => {
+    // A tap opens the title in a bubble, which would stay until the next tap.
+    marker.current.hideCallout();
+    onPress?.();
+  };
+
   return (
     <Marker
+      ref={marker}
       coordinate={{ latitude: lat, longitude: lng }}
       anchor={CENTRE}
       // For screen readers: accessibilityLabel never reaches Google's marker.
       title={label}
       tracksViewChanges={!drawn}
       stopPropagation
-      onPress={() => onPress?.()}
+      onPress={press}
     >
       <View collapsable={false}>{view}</View>
     </Marker>
