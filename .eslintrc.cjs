@@ -80,7 +80,7 @@ module.exports = {
       files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.cjs'],
       env: { node: true },
     },
-    { files: ['dev/preview/**'], env: { browser: true } },
+    { files: ['dev/preview/**', 'dev/screenshots/**'], env: { browser: true } },
     {
       files: ['test/**'],
       env: { jest: true },

@@ -24,8 +24,8 @@ export const startEmulators = () => {
   });
 };
 
-const areRunning = () =>
-  fetch(`${localUrl('hub')}/emulators`).then(
+export const answers = url =>
+  fetch(url).then(
     response => response.ok,
     () => false,
   );
@@ -35,7 +35,9 @@ const areRunning = () =>
  * `npm run dev`. They make organisations of their own, and leave its data alone.
  */
 export const startOrShareEmulators = async () =>
-  (await areRunning()) ? { stop: async () => {} } : startEmulators();
+  (await answers(`${localUrl('hub')}/emulators`))
+    ? { stop: async () => {} }
+    : startEmulators();
 
 /** Seeding thousands of records would otherwise run a trigger for each. */
 export const withoutTriggers = async work => {

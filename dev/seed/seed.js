@@ -47,30 +47,35 @@ export const seedProject = async (
   return project;
 };
 
+/** A street project with its addresses, and an office project. */
+export const seedSamples = async team => {
+  await seedProject(
+    team,
+    {
+      name: 'Alderwick Old Town',
+      client: 'Alderwick Council',
+      jobNumber: '27-014',
+      type: 'street',
+    },
+    townRecords(TOWN_SIZE),
+  );
+  await seedProject(
+    team,
+    {
+      name: 'Foundry House',
+      client: 'Foundry Estates',
+      jobNumber: '27-021',
+      type: 'office',
+    },
+    officeRecords(OFFICE_ROOMS),
+  );
+  await storeAddresses(townPlaces(TOWN_SIZE));
+};
+
 export const seed = ({ lights, addresses }) =>
   withoutTriggers(async () => {
     const team = await seedPeople();
-    await seedProject(
-      team,
-      {
-        name: 'Alderwick Old Town',
-        client: 'Alderwick Council',
-        jobNumber: '27-014',
-        type: 'street',
-      },
-      townRecords(TOWN_SIZE),
-    );
-    await seedProject(
-      team,
-      {
-        name: 'Foundry House',
-        client: 'Foundry Estates',
-        jobNumber: '27-021',
-        type: 'office',
-      },
-      officeRecords(OFFICE_ROOMS),
-    );
-    await storeAddresses(townPlaces(TOWN_SIZE));
+    await seedSamples(team);
     if (addresses) {
       await loadAddresses(addresses, console.log);
     }

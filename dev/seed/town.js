@@ -2,7 +2,7 @@
 
 export const TOWN_CENTRE = { lat: 52.4, lng: 16.9 };
 
-const BETWEEN_STREETS = 0.0008;
+const BETWEEN_STREETS = 0.00035;
 const BETWEEN_POLES = 0.0005;
 const NAMES = [
   'Harbour',

@@ -9,10 +9,12 @@ const MapSheet = ({ view, markers = [], pin, worker, dark, style }) => {
   const [touch, setTouch] = useState(null);
 
   const stretch = 1 / Math.cos((region.latitude * Math.PI) / 180);
-  const perLng = Math.min(
-    size.width / region.longitudeDelta,
-    size.height / (region.latitudeDelta * stretch),
-  );
+  const scaleIn = ({ width, height }) =>
+    Math.min(
+      width / region.longitudeDelta,
+      height / (region.latitudeDelta * stretch),
+    );
+  const perLng = scaleIn(size);
   const perLat = perLng * stretch;
   const at = ({ lat, lng }) => [
     styles.spot,
@@ -25,6 +27,17 @@ const MapSheet = ({ view, markers = [], pin, worker, dark, style }) => {
     lat: region.latitude - y / perLat,
     lng: region.longitude + x / perLng,
   });
+
+  // As the real map does, it widens the region to its own shape, and says so.
+  const fit = ({ nativeEvent: { layout } }) => {
+    setSize(layout);
+    const scale = scaleIn(layout);
+    moveTo({
+      ...region,
+      longitudeDelta: layout.width / scale,
+      latitudeDelta: layout.height / scale / stretch,
+    });
+  };
 
   const release = ({ nativeEvent: { pageX, pageY } }) => {
     const [x, y] = [touch.pageX - pageX, touch.pageY - pageY];
@@ -53,7 +66,7 @@ const MapSheet = ({ view, markers = [], pin, worker, dark, style }) => {
   return (
     <View
       style={[style, styles.sheet, dark && styles.night]}
-      onLayout={event => setSize(event.nativeEvent.layout)}
+      onLayout={fit}
       onStartShouldSetResponder={() => true}
       onResponderGrant={event => setTouch({ ...event.nativeEvent })}
       onResponderRelease={release}
