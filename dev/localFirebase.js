@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { openFirebase } from '../src/api/openFirebase.js';
 import { HOST, PORTS, PROJECT_ID, localUrl } from './local.js';
@@ -15,6 +16,7 @@ export const openLocalFirebase = ({ persistence, name }) => {
     disableWarnings: true,
   });
   connectFirestoreEmulator(firebase.db, HOST, PORTS.firestore);
+  connectLiteEmulator(firebase.liteDb, HOST, PORTS.firestore);
   connectFunctionsEmulator(firebase.functions, HOST, PORTS.functions);
   return firebase;
 };

@@ -1,16 +1,24 @@
 import { fold, matcherFor, sortNaturally } from './text.js';
 
-// A point that has not changed stays the same object, so its text is prepared
-// once and not again for every key typed or every teammate's edit.
+// Folded and sorted once for a list, and not again for every key typed.
 const prepared = new WeakMap();
 
-const searchable = point => {
-  if (!prepared.has(point)) {
-    const number = fold(point.pole.number ?? '');
-    const text = `${number} ${fold(point.address ?? '')}`.trim();
-    prepared.set(point, { point, number, text });
+const searchable = points => {
+  if (!prepared.has(points)) {
+    const entries = points.map(point => {
+      const number = fold(point.pole.number ?? '');
+      return {
+        point,
+        number,
+        text: `${number} ${fold(point.address ?? '')}`.trim(),
+      };
+    });
+    prepared.set(
+      points,
+      sortNaturally(entries, ({ text }) => text),
+    );
   }
-  return prepared.get(point);
+  return prepared.get(points);
 };
 
 /**
@@ -23,10 +31,13 @@ export const findPoints = (points, query) => {
   }
   const matches = matcherFor(query);
   const wanted = fold(query);
-  const found = points.map(searchable).filter(({ text }) => matches(text));
-  return sortNaturally(found, ({ number, text }) =>
-    number === wanted ? '' : text,
-  ).map(({ point }) => point);
+  const [exact, others] = [[], []];
+  for (const { point, number, text } of searchable(points)) {
+    if (matches(text)) {
+      (number === wanted ? exact : others).push(point);
+    }
+  }
+  return exact.concat(others);
 };
 
 export const pointName = ({ pole }) =>

@@ -4,7 +4,7 @@ import { roleField } from './people.js';
 import { fold, matcherFor, sortNaturally } from './text.js';
 
 export const PROJECT_TYPES = ['street', 'office'];
-export const MAX_MEMBERS = 200;
+const MAX_MEMBERS = 200;
 
 const NAME_LENGTH = 'Name must be 3–80 characters';
 

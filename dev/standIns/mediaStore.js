@@ -1,5 +1,5 @@
 import { Problem } from '../../domain/Problem.js';
-import { pause } from '../../src/api/media/cancelling.js';
+import { pause } from '../../src/api/cancelling.js';
 import { unreachable } from '../../src/api/problems.js';
 
 const STEPS = 5;

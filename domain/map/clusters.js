@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { boundsOf, zoomOf } from './regions.js';
 
-export const MAX_MARKERS = 200;
+const MAX_MARKERS = 200;
 
 // Lights that still overlap this close up stand on one spot.
 const CLOSEST_ZOOM = 20;

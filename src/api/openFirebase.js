@@ -5,6 +5,7 @@ import {
   memoryEagerGarbageCollector,
   memoryLocalCache,
 } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 export const openFirebase = ({ options, persistence, name }) => {
@@ -19,6 +20,7 @@ export const openFirebase = ({ options, persistence, name }) => {
         garbageCollector: memoryEagerGarbageCollector(),
       }),
     }),
+    liteDb: getLiteFirestore(app),
     functions: getFunctions(app, 'us-central1'),
   };
 };

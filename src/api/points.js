@@ -1,5 +1,6 @@
-import { getCountFromServer, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { recordsOf } from './records.js';
+import { countRecords, loadRecords } from './serverReads.js';
 import { watchRows } from './snapshots.js';
 
 // A save is stamped a moment before it commits, so a later stamp can be seen
@@ -17,20 +18,20 @@ const withChanges = (known, changed, deleted) => {
   const points = new Map(
     [...known, ...changed].map(point => [point.id, point]),
   );
-  for (const { id, updatedAt } of deleted) {
-    if (points.get(id)?.updatedAt <= updatedAt) {
-      points.delete(id);
-    }
-  }
+  deleted.forEach(({ id }) => points.delete(id));
   return [...points.values()];
 };
 
-const watchChanges = (db, { projectId, known }, onPoints, onProblem) => {
-  const isNews = where('updatedAt', '>', knownUpTo(known));
+const watchChanges = (
+  { db },
+  { projectId, known, since },
+  onPoints,
+  onProblem,
+) => {
   const news = {};
   const stops = ['points', 'deletedPoints'].map(name =>
     watchRows(
-      query(recordsOf(db, projectId, name), isNews),
+      query(recordsOf(db, projectId, name), where('updatedAt', '>', since)),
       rows => {
         news[name] = rows;
         if (news.points && news.deletedPoints) {
@@ -48,27 +49,36 @@ const watchChanges = (db, { projectId, known }, onPoints, onProblem) => {
  * is downloaded once. Given the `known` points, only what changed is fetched.
  */
 export const watchPoints = (
-  { db },
+  firebase,
   { projectId, known },
   onPoints,
   onProblem,
 ) => {
-  const all = recordsOf(db, projectId, 'points');
-  let stop;
-  let isStopped = false;
+  const list = { projectId, kind: 'points' };
+  const closing = new AbortController();
+  const { signal } = closing;
+  let stopListening;
 
+  const follow = (points, newest, report) => {
+    const start = { projectId, known: points, since: knownUpTo(newest) };
+    stopListening = watchChanges(firebase, start, report, onProblem);
+  };
+
+  // The newest points come first. Their listener waits for a connection, and
+  // their times tell from when to catch up with edits made during the download.
   const download = () => {
-    stop = watchRows(
-      all,
-      points => {
-        stop();
-        stop = watchChanges(
-          db,
-          { projectId, known: points },
-          onPoints,
-          onProblem,
+    stopListening = watchRows(
+      query(
+        recordsOf(firebase.db, projectId, 'points'),
+        orderBy('updatedAt', 'desc'),
+        limit(OVERLAP),
+      ),
+      newest => {
+        stopListening();
+        loadRecords(firebase, list, { signal }).then(
+          points => signal.aborted || follow(points, newest, onPoints),
+          problem => signal.aborted || onProblem(problem),
         );
-        onPoints(points);
       },
       onProblem,
     );
@@ -76,33 +86,24 @@ export const watchPoints = (
 
   // An operator's delete, or a restored backup, leaves no note of the change.
   const downloadUnlessCountIs = async count => {
-    const [counted] = await Promise.allSettled([getCountFromServer(all)]);
-    if (!isStopped && counted.value && counted.value.data().count !== count) {
-      stop();
+    const onServer = await countRecords(firebase, list).catch(() => count);
+    if (onServer !== count && !signal.aborted) {
+      stopListening();
       download();
     }
   };
 
-  const catchUp = () => {
-    let check;
-    stop = watchChanges(
-      db,
-      { projectId, known },
-      points => {
-        check ??= downloadUnlessCountIs(points.length);
-        onPoints(points);
-      },
-      onProblem,
-    );
-  };
-
   if (known) {
-    catchUp();
+    let check;
+    follow(known, known, points => {
+      check ??= downloadUnlessCountIs(points.length);
+      onPoints(points);
+    });
   } else {
     download();
   }
   return () => {
-    isStopped = true;
-    stop();
+    closing.abort();
+    stopListening();
   };
 };

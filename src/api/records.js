@@ -1,9 +1,8 @@
-import { collection, doc, runTransaction } from 'firebase/firestore';
-import { requireKept } from '../../domain/records/checkSave.js';
+import { collection, doc } from 'firebase/firestore';
 import { childKindsOf } from '../../domain/records/kinds.js';
 import { call } from './call.js';
-import { TIMEOUT_MS, answerTo } from './problems.js';
-import { toRow, watchRows } from './snapshots.js';
+import { TIMEOUT_MS } from './problems.js';
+import { watchRows } from './snapshots.js';
 
 export const recordsOf = (db, projectId, kind) =>
   collection(db, 'projects', projectId, kind);
@@ -13,16 +12,6 @@ export const recordRef = (db, { projectId, kind, id }) =>
 
 export const watchRecords = ({ db }, { projectId, kind }, onRows, onProblem) =>
   watchRows(recordsOf(db, projectId, kind), onRows, onProblem);
-
-export const loadRecord = async ({ db }, target) => {
-  // A transaction asks the server itself, where a plain read may be answered
-  // by a listener that is running behind.
-  const snapshot = await answerTo(
-    runTransaction(db, transaction => transaction.get(recordRef(db, target))),
-  );
-  requireKept(target.kind, snapshot.data());
-  return toRow(snapshot);
-};
 
 const CASCADE_TIMEOUT_MS = 60_000;
 

@@ -9,42 +9,53 @@ import { call } from './call.js';
 import { answerTo } from './problems.js';
 import { recordRef } from './records.js';
 
+/** Resolves to the fields to write, or to null if they are stored already. */
+const planWrite = async ({ kind, base, values, overwrite }, read) => {
+  const { projectId, id, ownerId } = base;
+  const isNew = base.updatedAt === 0;
+  const [stored, deletion] = await Promise.all([
+    read(kind, id),
+    kind === 'points' && read('deletedPoints', id),
+  ]);
+
+  if (isNew && !stored && !deletion) {
+    await checkReferences({ kind, values, read });
+    return { ...values, ...KINDS[kind].serverFields, projectId, ownerId };
+  }
+  requireKept(kind, stored);
+  // A new record that is already stored came from a try that timed out.
+  const isOwnEarlierTry = isNew && stored.updatedBy === ownerId;
+  const seenUpdatedAt = overwrite || isOwnEarlierTry ? null : base.updatedAt;
+  return (await checkEdit({ kind, values, stored, seenUpdatedAt, read }))
+    ? values
+    : null;
+};
+
 // Always a transaction: offline, a plain write would hang, and be replayed
 // later over a copy that may be newer.
-const saveOwnRecord = (db, { kind, base, values, overwrite }) =>
-  runTransaction(db, async transaction => {
-    const { projectId, id, ownerId } = base;
-    const read = async (ofKind, withId) => {
-      const target = { projectId, kind: ofKind, id: withId };
-      return (await transaction.get(recordRef(db, target))).data();
-    };
-    const ref = recordRef(db, { projectId, kind, id });
-    const edit = {
-      ...values,
-      updatedBy: ownerId,
-      updatedAt: serverTimestamp(),
-    };
-    const isNew = base.updatedAt === 0;
-    const stored = await read(kind, id);
+const saveOwnRecord = (db, request) => {
+  const { projectId, id, ownerId } = request.base;
+  const refTo = (kind, withId) =>
+    recordRef(db, { projectId, kind, id: withId });
+  // Firestore goes on retrying after the timeout, when the user has moved on.
+  let isAwaited = true;
 
-    if (isNew && !stored) {
-      await checkReferences({ kind, values, read });
-      transaction.set(ref, {
-        ...edit,
-        ...KINDS[kind].serverFields,
-        projectId,
-        ownerId,
-      });
-      return;
-    }
-    requireKept(kind, stored);
-    // A new record that is already stored came from a try that timed out.
-    const isOwnEarlierTry = isNew && stored.updatedBy === ownerId;
-    const seenUpdatedAt = overwrite || isOwnEarlierTry ? null : base.updatedAt;
-    if (await checkEdit({ kind, values, stored, seenUpdatedAt, read })) {
-      transaction.update(ref, edit);
+  const saving = runTransaction(db, async transaction => {
+    const read = async (...target) =>
+      (await transaction.get(refTo(...target))).data();
+    const fields = await planWrite(request, read);
+    if (fields && isAwaited) {
+      transaction.set(
+        refTo(request.kind, id),
+        { ...fields, updatedBy: ownerId, updatedAt: serverTimestamp() },
+        { merge: true },
+      );
     }
   });
+  return answerTo(saving).finally(() => {
+    isAwaited = false;
+  });
+};
 
 /**
  * Saves `values` over `base`, the record as the form first saw it. A new record
@@ -55,7 +66,7 @@ const saveOwnRecord = (db, { kind, base, values, overwrite }) =>
 export const saveRecord = (firebase, userId, request) => {
   const { kind, base, values, overwrite } = request;
   if (base.ownerId === userId) {
-    return answerTo(saveOwnRecord(firebase.db, request));
+    return saveOwnRecord(firebase.db, request);
   }
   return call(firebase, 'correctRecord', {
     projectId: base.projectId,

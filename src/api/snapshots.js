@@ -1,4 +1,4 @@
-import { Timestamp, onSnapshot } from 'firebase/firestore';
+import { onSnapshot } from 'firebase/firestore';
 import { wholeMillis } from '../../domain/conflicts.js';
 import { asProblem } from './problems.js';
 
@@ -6,7 +6,7 @@ import { asProblem } from './problems.js';
 export const toRow = snapshot => {
   const row = snapshot.data();
   for (const field in row) {
-    if (row[field] instanceof Timestamp) {
+    if (row[field]?.toMillis) {
       row[field] = wholeMillis(row[field]);
     }
   }

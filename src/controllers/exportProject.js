@@ -4,8 +4,7 @@ import { exportFileName } from '../../domain/export/fileName.js';
 import { toGeoJson } from '../../domain/export/geoJson.js';
 import { requireWhole } from '../../domain/export/requireWhole.js';
 import { kindsInProject } from '../../domain/records/kinds.js';
-import { loadProject } from '../api/projects.js';
-import { countRecords, loadRecords } from '../api/wholeLists.js';
+import { countRecords, loadProject, loadRecords } from '../api/serverReads.js';
 
 // The rest of the bar is for making the file.
 const ALL_READ = 0.9;
@@ -46,11 +45,12 @@ const readTables = async (firebase, projectId, onProgress) => {
 
   const records = {};
   let read = 0;
+  const onPage = count => {
+    read += count;
+    onProgress(Math.min(1, read / expected) * ALL_READ);
+  };
   for (const list of lists) {
-    records[list.kind] = await loadRecords(firebase, list, count => {
-      read += count;
-      onProgress(Math.min(1, read / expected) * ALL_READ);
-    });
+    records[list.kind] = await loadRecords(firebase, list, { onPage });
   }
   requireWhole(records);
 

@@ -42,11 +42,11 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   focused: {
     borderColor: colors.ink,
-    outlineWidth: 2,
+    outlineWidth: 1,
     outlineStyle: 'solid',
-    outlineColor: colors.signal,
+    outlineColor: colors.ink,
   },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   input: {
     ...type.body,
     flex: 1,

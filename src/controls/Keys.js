@@ -18,6 +18,7 @@ const Keys = ({ label, choices, value, onChoose }) => {
           onPress={() => onChoose(choice)}
           style={({ pressed }) => [
             styles.key,
+            choices.length > 4 && styles.third,
             choice === value && styles.chosen,
             pressed && styles.pressed,
           ]}
@@ -36,7 +37,7 @@ const useStyles = makeStyles(({ colors }) => ({
   key: {
     ...outline,
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '20%',
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
@@ -44,6 +45,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.panel,
     borderColor: colors.edge,
   },
+  third: { minWidth: '28%' },
   chosen: { backgroundColor: colors.ink, borderColor: colors.ink },
   pressed: { opacity: 0.6 },
 }));

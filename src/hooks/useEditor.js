@@ -3,6 +3,7 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import useAction from './useAction.js';
 import useAsk from './useAsk.js';
 import useDraft from './useDraft.js';
@@ -48,12 +49,17 @@ const useEditor = ({
     }
   });
 
+  const pop = () =>
+    navigation.dispatch(
+      returnsTo ? StackActions.popTo(returnsTo) : StackActions.pop(),
+    );
+
   const leave = () => {
     draft.close();
     if (navigation.isFocused()) {
-      navigation.dispatch(
-        returnsTo ? StackActions.popTo(returnsTo) : StackActions.pop(),
-      );
+      pop();
+    } else {
+      navigation.addListener('focus', pop);
     }
   };
 
@@ -81,8 +87,11 @@ const useEditor = ({
 
   const submit = () =>
     action.run(async () => {
+      Keyboard.dismiss();
       await beforeSave?.();
-      await form.handleSubmit(sendOrSettleConflict)();
+      if (!draft.isClosed()) {
+        await form.handleSubmit(sendOrSettleConflict)();
+      }
     });
 
   return {

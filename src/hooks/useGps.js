@@ -28,7 +28,9 @@ const useGps = onFix => {
 
   const locate = () =>
     run(() => {
-      outcome.current = find();
+      outcome.current = find().finally(() => {
+        outcome.current = null;
+      });
       return outcome.current;
     });
 

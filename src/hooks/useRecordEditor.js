@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import uuid from 'react-native-uuid';
 import { KINDS } from '../../domain/records/kinds.js';
-import { loadRecord } from '../api/records.js';
 import { saveRecord } from '../api/saveRecord.js';
+import { loadRecord } from '../api/serverReads.js';
 import useAccount from './useAccount.js';
 import useEditor from './useEditor.js';
 import useServices from './useServices.js';

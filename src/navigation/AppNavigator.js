@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import BuildingFormScreen from '../features/Office/BuildingFormScreen.js';
 import BuildingScreen from '../features/Office/BuildingScreen.js';
 import FloorFormScreen from '../features/Office/FloorFormScreen.js';
@@ -38,6 +39,11 @@ const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// Android's map leaks its renderer each time that it is attached again.
+const CAN_DETACH = Platform.OS !== 'android';
+// The swipe back on iOS would compete with swiping through photos.
+const NO_SWIPE = { gestureEnabled: false };
+
 const AppNavigator = ({ link }) => {
   const { ground } = useColors();
   const theme = useMemo(
@@ -67,7 +73,10 @@ const AppNavigator = ({ link }) => {
       initialState={initialState}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        detachInactiveScreens={CAN_DETACH}
+      >
         <Stack.Screen name="Home" component={HomeTabs} />
 
         <Stack.Group screenLayout={guardedLayout}>
@@ -96,7 +105,11 @@ const AppNavigator = ({ link }) => {
           <Stack.Screen name="RoomForm" component={RoomFormScreen} />
           <Stack.Screen name="LampForm" component={LampFormScreen} />
           <Stack.Screen name="Gallery" component={GalleryScreen} />
-          <Stack.Screen name="Viewer" component={ViewerScreen} />
+          <Stack.Screen
+            name="Viewer"
+            component={ViewerScreen}
+            options={NO_SWIPE}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,7 @@
-import { loadRecord } from '../../src/api/records.js';
+import { TIMEOUT_MS } from '../../src/api/problems.js';
 import { saveRecord } from '../../src/api/saveRecord.js';
-import { clientOf } from '../support/clients.js';
+import { loadRecord } from '../../src/api/serverReads.js';
+import { callAs, clientOf } from '../support/clients.js';
 import {
   deactivate,
   givenCircuit,
@@ -35,6 +36,38 @@ test('a new record that is sent again, even changed, stays one record', async ()
 
   expect(await storedRecords(scene.project, 'points')).toMatchObject([
     { notes: 'Second try' },
+  ]);
+});
+
+test('a new point that is sent again after a teammate deleted it stays deleted', async () => {
+  const scene = await projectWithWorker();
+  const point = newPoint(scene);
+  await save(scene.worker, point, {});
+  await callAs(scene.lead, 'deleteRecord', { ...point, kind: 'points' });
+
+  await expect(save(scene.worker, point, {})).rejects.toThrow(
+    'This point has been deleted.',
+  );
+});
+
+test('a save that timed out writes nothing afterwards', async () => {
+  const scene = await projectWithWorker();
+  await clientOf(scene.worker);
+  const { setTimeout: realTimeout } = globalThis;
+  const timers = jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((job, ms) =>
+      realTimeout(job, ms === TIMEOUT_MS ? 0 : ms),
+    );
+
+  const late = save(scene.worker, newPoint(scene), {}).finally(() =>
+    timers.mockRestore(),
+  );
+  await expect(late).rejects.toMatchObject({ code: 'deadline-exceeded' });
+  await save(scene.worker, { ...newPoint(scene), id: 'next' }, {});
+
+  expect(await storedRecords(scene.project, 'points')).toMatchObject([
+    { id: 'next' },
   ]);
 });
 

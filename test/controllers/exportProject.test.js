@@ -1,11 +1,10 @@
-import '../support/listeners.js';
-import { disableNetwork } from 'firebase/firestore';
 import JSZip from 'jszip';
 import { withoutTriggers } from '../../dev/backEnd/emulators.js';
 import { townRecords } from '../../dev/seed/town.js';
 import { addRecords } from '../../dev/seed/write.js';
 import { createPhone } from '../../dev/standIns/createPhone.js';
 import { exportProject } from '../../src/controllers/exportProject.js';
+import { afterThisTest } from '../support/cleanUp.js';
 import { clientOf } from '../support/clients.js';
 import { sharedFile, tablesIn } from '../support/exported.js';
 import {
@@ -146,12 +145,15 @@ describe('a project of several pages', () => {
   });
 
   test('gives an error and no file if the connection drops halfway', async () => {
-    const { db } = await clientOf(scene.worker);
+    const fetching = jest.spyOn(globalThis, 'fetch');
+    afterThisTest(() => fetching.mockRestore());
 
     const exporting = exportAs(
       'CSV',
       scene,
-      fraction => fraction > 0.5 && disableNetwork(db),
+      fraction =>
+        fraction > 0.5 &&
+        fetching.mockRejectedValue(new TypeError('Network request failed')),
     );
 
     await expect(exporting).rejects.toMatchObject({ code: 'unavailable' });

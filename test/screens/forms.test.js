@@ -57,7 +57,7 @@ describe.each([
 
     await tap('Save');
 
-    await expectText('This building has been deleted.');
+    await expectText('Not saved. This building has been deleted.');
     await expectValue('Name', 'Mine');
     expect(await stored(building)).toBeUndefined();
   });

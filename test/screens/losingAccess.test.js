@@ -13,6 +13,7 @@ import {
   expectNoText,
   expectText,
   tap,
+  tapTab,
 } from '../support/hands.js';
 import { eventually } from '../support/stored.js';
 
@@ -22,6 +23,8 @@ const workerInProject = async () => {
     address: '9 Secret Lane',
   });
   const phone = await openProjectAs(scene.worker, scene.project);
+  await tapTab('List');
+  await expectText('9 Secret Lane');
   await eventually(() => expect(storageOf(phone)).toContain('9 Secret Lane'));
   return { ...scene, phone };
 };

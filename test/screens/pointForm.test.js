@@ -84,7 +84,7 @@ test('a circuit that a teammate deletes is marked, and cannot be saved', async (
   await expectText('This circuit was deleted. Choose another.');
   await tap('Save');
 
-  await expectText('The circuit has been deleted.');
+  await expectText('Not saved. The circuit has been deleted.');
 });
 
 describe('a point’s photo', () => {

@@ -10,7 +10,13 @@ import {
   givenPerson,
   projectWithWorker,
 } from '../support/given.js';
-import { expectText, expectValue, tap, type } from '../support/hands.js';
+import {
+  expectText,
+  expectTextWithoutFlash,
+  expectValue,
+  tap,
+  type,
+} from '../support/hands.js';
 import { eventually } from '../support/stored.js';
 
 test('signing out takes the lists and the person’s name off the phone', async () => {
@@ -33,7 +39,7 @@ test('the second person sees none of the first’s projects', async () => {
 
   await signIn(await givenPerson(organisation, 'worker'));
 
-  await expectText('No projects yet');
+  await expectTextWithoutFlash('No projects yet', project.name);
 });
 
 describe('a draft that is left behind', () => {

@@ -12,7 +12,12 @@ import {
 } from '../support/app.js';
 import { droppingPort } from '../support/brokenServer.js';
 import { givenTeam, projectWithWorker } from '../support/given.js';
-import { expectText, tap, type } from '../support/hands.js';
+import {
+  expectText,
+  expectTextWithoutFlash,
+  tap,
+  type,
+} from '../support/hands.js';
 import { passwordMailsTo } from '../support/mailbox.js';
 import { eventually } from '../support/stored.js';
 
@@ -86,13 +91,9 @@ test('an offline start goes straight to the last list, under the banner', async 
 
   await restart(phone);
 
-  const wrongTexts = [];
-  while (!screen.queryByText(project.name)) {
-    wrongTexts.push(
-      ...screen.queryAllByText(/Sign in|No projects yet|No access/),
-    );
-    await new Promise(setImmediate);
-  }
-  expect(wrongTexts.length).toBe(0);
+  await expectTextWithoutFlash(
+    project.name,
+    /Sign in|No projects yet|No access/,
+  );
   await expectText('Offline. Saving is paused.');
 });

@@ -30,6 +30,7 @@ test('a reserved photo is pending, and belongs to the caller', async () => {
       storageKey: `${project.id}/a.jpg`,
       uploadState: 'pending',
       ownerId: worker.id,
+      ownerName: 'First Worker',
     },
   ]);
 });

@@ -12,7 +12,7 @@ import { tap, tapTab, type } from './hands.js';
 let running = null;
 
 /** Ends the app as the system would, leaving only what is on the phone. */
-export const killApp = async () => {
+const killApp = async () => {
   const app = running;
   running = null;
   if (app) {

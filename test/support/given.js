@@ -135,6 +135,7 @@ export const givenPhoto = async (project, owner, values) => {
   await ref.create({
     ...recordFields(project, owner, 'photos', values),
     storageKey,
+    ownerName: owner.displayName,
     createdAt: serverTime(),
     updatedAt: serverTime(),
   });

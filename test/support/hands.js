@@ -51,3 +51,13 @@ export const expectInOrder = (pattern, texts) =>
         .map(text => [text.props.children].flat().join('')),
     ).toEqual(texts),
   );
+
+/** Looks at every turn of the event loop, so that a flash of `wrong` is caught. */
+export const expectTextWithoutFlash = async (text, wrong) => {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (!screen.queryByText(text) && Date.now() < deadline) {
+    expect(screen.queryAllByText(wrong).length).toBe(0);
+    await new Promise(setImmediate);
+  }
+  screen.getByText(text);
+};

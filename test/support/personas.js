@@ -47,7 +47,7 @@ const ARRANGE = {
   'a suspended member': formerLead(({ organisation }) => suspend(organisation)),
 };
 
-export const EVERYONE = Object.keys(ARRANGE);
+const EVERYONE = Object.keys(ARRANGE);
 export const SIGNED_IN = EVERYONE.filter(who => who !== 'someone signed out');
 export const COLLEAGUES = EVERYONE.slice(
   EVERYONE.indexOf('a colleague who is no member'),

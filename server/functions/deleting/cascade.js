@@ -42,22 +42,21 @@ const claimChildren = async (parents, kind) => {
 
 /**
  * Deletes records that are already marked `deleting`, with all that is in them,
- * and resolves to the deleted ids by kind. Marks go down, so nothing new can slip
+ * and resolves to the deleted photos' ids. Marks go down, so nothing new can slip
  * in behind them. Deletes come up, so a cascade that is cut off leaves no orphan.
  */
 export const cascade = async marked => {
   const { projectId, kind, ids } = marked;
-  const deleted = { [kind]: ids };
+  let photoIds = kind === 'photos' ? ids : [];
 
   for (const childKind of childKindsOf(kind)) {
     const childIds = await claimChildren(marked, childKind);
-    Object.assign(
-      deleted,
+    photoIds = photoIds.concat(
       await cascade({ projectId, kind: childKind, ids: childIds }),
     );
   }
   await writeInBatches(ids, (batch, id) =>
     deleteOne(batch, { projectId, kind, id }),
   );
-  return deleted;
+  return photoIds;
 };

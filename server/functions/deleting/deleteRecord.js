@@ -1,5 +1,6 @@
 import { Problem } from '../../../domain/Problem.js';
 import { blockedMessage } from '../../../domain/records/deleteMessages.js';
+import { childKindsOf } from '../../../domain/records/kinds.js';
 import { storageKeyOf } from '../../../domain/records/photos.js';
 import { requireProjectAccess } from '../../common/access.js';
 import { db, recordsOf } from '../../common/firebase.js';
@@ -14,6 +15,11 @@ import { targetSchema } from './targetSchema.js';
 // The app removes this many files itself. The media server works off the rest.
 const KEYS_FOR_THE_APP = 20;
 
+const withDescendants = kind => [
+  kind,
+  ...childKindsOf(kind).flatMap(withDescendants),
+];
+
 const deletePhoto = ({ projectId, id }) =>
   db.runTransaction(async transaction => {
     const photo = await transaction.get(recordsOf(projectId, 'photos').doc(id));
@@ -27,7 +33,7 @@ const deletePhoto = ({ projectId, id }) =>
     }
     // Also with no record, so that a reservation still on its way is refused.
     discardPhoto(transaction, projectId, id);
-    return { photos: [id] };
+    return [id];
   });
 
 const markUnlessBlocked = target =>
@@ -59,13 +65,18 @@ export const deleteRecord = callable(
     const { projectId, kind } = target;
     await requireProjectAccess(db, callerId, projectId);
 
-    const deleted = await (kind === 'photos'
-      ? deletePhoto(target)
-      : deleteWithChildren(target));
-    await refreshProject(projectId, Object.keys(deleted));
+    const deleting =
+      kind === 'photos' ? deletePhoto(target) : deleteWithChildren(target);
+    // Also after a failure, which may have come halfway.
+    const photoIds = await deleting.finally(() =>
+      refreshProject(projectId, withDescendants(kind)),
+    );
 
-    const photoIds = (deleted.photos ?? []).slice(0, KEYS_FOR_THE_APP);
-    return { storageKeys: photoIds.map(id => storageKeyOf(projectId, id)) };
+    return {
+      storageKeys: photoIds
+        .slice(0, KEYS_FOR_THE_APP)
+        .map(id => storageKeyOf(projectId, id)),
+    };
   },
   { timeoutSeconds: 300, memory: '512MiB' },
 );

@@ -41,7 +41,7 @@ const inputSchema = z
     'Each photo needs an id of its own',
   );
 
-const newRecord = (ownerId, place, { id, width, height, ageMs }, turn) => ({
+const newRecord = (member, place, { id, width, height, ageMs }, turn) => ({
   ...place,
   storageKey: storageKeyOf(place.projectId, id),
   width,
@@ -50,12 +50,13 @@ const newRecord = (ownerId, place, { id, width, height, ageMs }, turn) => ({
   progress: 0,
   // Orders a room's photos as they were picked, and a point's by when.
   createdAt: new Date(Date.now() + turn - (place.pointId ? ageMs : 0)),
-  ownerId,
-  updatedBy: ownerId,
+  ownerId: member.userId,
+  ownerName: member.displayName,
+  updatedBy: member.userId,
   updatedAt: serverTime(),
 });
 
-const reserve = async (transaction, callerId, { photos, ...place }) => {
+const reserve = async (transaction, member, { photos, ...place }) => {
   const readAll = collection =>
     transaction.getAll(...photos.map(({ id }) => collection.doc(id)));
   const [holder, held, existing, retirements] = await Promise.all([
@@ -68,7 +69,7 @@ const reserve = async (transaction, callerId, { photos, ...place }) => {
 
   const isCallersHere = id =>
     held.docs.some(
-      photo => photo.id === id && photo.get('ownerId') === callerId,
+      photo => photo.id === id && photo.get('ownerId') === member.userId,
     );
   // A point's new photo waits beside its old one, which it replaces on arrival.
   let freeSlots = place.roomId ? PHOTOS_PER_ROOM - held.size : 1;
@@ -83,7 +84,7 @@ const reserve = async (transaction, callerId, { photos, ...place }) => {
     } else if (!existing[turn].exists && freeSlots > 0) {
       transaction.create(
         existing[turn].ref,
-        newRecord(callerId, place, photo, turn),
+        newRecord(member, place, photo, turn),
       );
       accepted.push(photo.id);
       freeSlots -= 1;
@@ -93,9 +94,9 @@ const reserve = async (transaction, callerId, { photos, ...place }) => {
 };
 
 export const reservePhotos = callable(inputSchema, async (callerId, input) => {
-  await requireProjectAccess(db, callerId, input.projectId);
+  const member = await requireProjectAccess(db, callerId, input.projectId);
   return db.runTransaction(
-    transaction => reserve(transaction, callerId, input),
+    transaction => reserve(transaction, member, input),
     UNDER_CONTENTION,
   );
 });

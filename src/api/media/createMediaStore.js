@@ -1,5 +1,5 @@
 import { answerTo } from '../problems.js';
-import { unlessCancelled } from './cancelling.js';
+import { unlessCancelled } from '../cancelling.js';
 import { createLinkMemory } from './linkMemory.js';
 import { request } from './request.js';
 import { signedInUser } from './tokens.js';

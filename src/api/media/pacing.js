@@ -1,4 +1,4 @@
-import { pause } from './cancelling.js';
+import { pause } from '../cancelling.js';
 
 const PAUSES_MS = [0, 500, 1000, 2000, 4000];
 

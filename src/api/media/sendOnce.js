@@ -1,7 +1,7 @@
 import { Upload } from 'tus-js-client';
 import { Problem } from '../../../domain/Problem.js';
 import { TIMEOUT_MS, unreachable } from '../problems.js';
-import { unlessCancelled } from './cancelling.js';
+import { unlessCancelled } from '../cancelling.js';
 import { problemIn } from './replies.js';
 
 const unreadable = () =>

@@ -3,7 +3,7 @@ import {
   PHOTOS_PER_ROOM,
   storageKeyOf,
 } from '../../../domain/records/photos.js';
-import { despiteHiccups } from './despiteHiccups.js';
+import { despiteHiccups } from '../../api/despiteHiccups.js';
 import { preparePhoto } from './preparePhoto.js';
 
 const ROOM_FULL = `The room already has ${PHOTOS_PER_ROOM} photos.`;

@@ -8,9 +8,11 @@ const Field = ({ label, error, children }) => (
     <Text kind="label">{label}</Text>
     {children}
     {error && (
-      <Text role="alert" aria-live="polite" kind="label" color="danger">
-        {error.message}
-      </Text>
+      <View accessible role="alert" aria-live="polite">
+        <Text kind="label" color="danger">
+          {error.message}
+        </Text>
+      </View>
     )}
   </View>
 );

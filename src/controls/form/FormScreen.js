@@ -6,23 +6,31 @@ import Notice from '../Notice.js';
 import Screen from '../Screen.js';
 import Scroll from '../Scroll.js';
 
+// A change made during a save would not be part of it.
+const INERT = { pointerEvents: 'none', opacity: 0.6 };
+
+// Repeated by the button, as its field may have scrolled out of sight.
+const firstMessageIn = errors => {
+  const [first] = Object.values(errors);
+  return first && (first.message ?? firstMessageIn(first));
+};
+
 /** The fields of an `editor` from `useEditor`, above its Save button. */
 const FormScreen = ({
   editor,
   saveLabel = 'Save',
   aboveSave,
+  locked = false,
   children,
   ...screenProps
 }) => {
   const online = useOnline();
   const { form, problem, busy, submit } = editor;
-  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  const failure = firstMessageIn(form.formState.errors) ?? problem?.message;
 
   const footer = (
     <>
-      {hasErrors && <Notice message="Not saved. Check the fields in red." />}
-      {problem && <Notice message={problem.message} />}
-      {!hasErrors && !problem && aboveSave}
+      {failure ? <Notice message={`Not saved. ${failure}`} /> : aboveSave}
       <Button
         kind="main"
         label={isWorthRetrying(problem) ? 'Retry' : saveLabel}
@@ -36,7 +44,7 @@ const FormScreen = ({
   return (
     <FormProvider {...form}>
       <Screen {...screenProps} footer={footer}>
-        <Scroll>{children}</Scroll>
+        <Scroll style={(busy || locked) && INERT}>{children}</Scroll>
       </Screen>
     </FormProvider>
   );

@@ -16,6 +16,7 @@ const RecordFormScreen = ({ editor, children, ...screenProps }) => {
       {...screenProps}
       title={`${editor.isNew ? 'New' : 'Edit'} ${noun}`}
       editor={editor}
+      locked={deletion.busy}
     >
       {children}
       {deletion.problem && <Notice message={deletion.problem.message} />}

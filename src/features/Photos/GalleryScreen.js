@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { onlySoManyFit } from '../../../domain/gallery.js';
 import { PHOTOS_PER_ROOM } from '../../../domain/records/photos.js';
 import EmptyState from '../../controls/EmptyState.js';
@@ -14,6 +14,8 @@ import PhotoButtons from './PhotoButtons.js';
 import PhotoGrid from './PhotoGrid.js';
 import useGallery from './useGallery.js';
 
+const NOTICE_MS = 10_000;
+
 const GalleryScreen = ({ route }) => {
   const holder = { roomId: route.params.id };
   const { files } = useServices();
@@ -21,6 +23,11 @@ const GalleryScreen = ({ route }) => {
   const room = useRecord('rooms', holder.roomId);
   const { list, place, tiles, counter, freeSlots } = useGallery(holder);
   const [overflow, setOverflow] = useState(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setOverflow(null), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [overflow]);
 
   const add = async pictures => {
     setOverflow(pictures.length > freeSlots ? onlySoManyFit(freeSlots) : null);
@@ -35,9 +42,7 @@ const GalleryScreen = ({ route }) => {
 
   const footer = room.record && list.loaded && (
     <>
-      {overflow && freeSlots === 0 && (
-        <Notice tone="warning" message={overflow} />
-      )}
+      {overflow && <Notice tone="warning" message={overflow} />}
       <PhotoButtons
         isMain
         limit={PHOTOS_PER_ROOM}

@@ -51,7 +51,7 @@ const PhotoButtons = ({
       <SideBySide>
         <Button
           label="Add from gallery"
-          icon="image-multiple"
+
           style={FILL}
           disabled={disabled}
           onPress={() =>

@@ -4,8 +4,16 @@ import PhotoTile from './PhotoTile.js';
 
 const LARGE_TEXT = 1.4;
 
+// A full room fits one screen, unless a tile needs room for words and buttons.
+const tileWidth = (tiles, fontScale) => {
+  if (tiles.length > 4 && tiles.every(tile => tile.uploaded)) {
+    return '33.33%';
+  }
+  return fontScale > LARGE_TEXT ? '100%' : '50%';
+};
+
 const PhotoGrid = ({ tiles, holder }) => {
-  const width = useWindowDimensions().fontScale > LARGE_TEXT ? '100%' : '50%';
+  const width = tileWidth(tiles, useWindowDimensions().fontScale);
 
   return (
     <View style={styles.grid}>

@@ -5,7 +5,6 @@ import Text from '../../controls/Text.js';
 import useDelete from '../../hooks/useDelete.js';
 import useOnline from '../../hooks/useOnline.js';
 import useOpen from '../../hooks/useOpen.js';
-import useRecord from '../../hooks/useRecord.js';
 import { outline, space } from '../../theme/measures.js';
 import Thumbnail from './Thumbnail.js';
 import UploadStatus from './UploadStatus.js';
@@ -15,7 +14,7 @@ const PhotoTile = ({ tile, holder, label }) => {
   const open = useOpen();
   const online = useOnline();
   const deletion = useDelete('photos');
-  const owner = useRecord('members', tile.record?.ownerId).record;
+
   const isElsewhere = !tile.queued && !tile.uploaded;
 
   return (
@@ -38,7 +37,7 @@ const PhotoTile = ({ tile, holder, label }) => {
           {isElsewhere && (
             <>
               <Text kind="label">
-                Waiting on {owner ? `${owner.displayName}’s` : 'another'} phone
+                Waiting on {tile.record.ownerName}’s phone
               </Text>
               <Button
                 kind="danger"

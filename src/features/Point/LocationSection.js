@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { centreOf } from '../../../domain/map/regions.js';
 import { coordinatesOf } from '../../../domain/pointList.js';
 import { GOOD_ACCURACY_M } from '../../../domain/records/points.js';
@@ -80,9 +81,11 @@ const LocationSection = ({ placement, startRegion }) => {
         onTyped={() => form.setValue('isAddressTyped', true)}
       />
       {addressHint && (
-        <Text aria-live="polite" kind="detail" color="muted">
-          {addressHint}
-        </Text>
+        <View accessible aria-live="polite">
+          <Text kind="detail" color="muted">
+            {addressHint}
+          </Text>
+        </View>
       )}
       {isSearching && (
         <AddressSearch

@@ -28,9 +28,7 @@ const PhotoSection = ({ pointId, onPreparing }) => {
 
   const take = async ([picture]) => {
     if (picture) {
-      const preparing = uploads.hold(picture).then(setNewPhoto);
-      onPreparing(preparing);
-      await preparing;
+      await onPreparing(uploads.hold(picture).then(setNewPhoto));
     }
   };
 

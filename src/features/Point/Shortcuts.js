@@ -43,8 +43,13 @@ const Shortcuts = () => {
       <SideBySide>
         <Button
           label="Apply template"
-          disabled={templates.length === 0}
-          onPress={() => setChoosing(true)}
+          onPress={() =>
+            templates.length > 0
+              ? setChoosing(true)
+              : showToast(
+                  'Add one first, under Templates on the project’s screen',
+                )
+          }
         />
         <Button
           label="Last circuit"

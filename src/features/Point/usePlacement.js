@@ -1,7 +1,10 @@
+import { getDistance } from 'geolib';
 import { useRef, useState } from 'react';
 import { addressAt } from '../../api/addresses.js';
 import useGps from '../../hooks/useGps.js';
 import useServices from '../../hooks/useServices.js';
+
+const SAME_ADDRESS_WITHIN_M = 50;
 
 const LOOKING = 'Looking up the address…';
 const NONE_NEARBY = 'No address is known here. Type it instead.';
@@ -11,7 +14,7 @@ const NO_ANSWER = 'The address could not be looked up. Type it instead.';
  * Sets a point form's location, and fills in its address. Whatever the user did
  * last wins over an answer that comes later.
  */
-const usePlacement = form => {
+const usePlacement = ({ form, base }) => {
   const { firebase } = useServices();
   const lookUp = useRef(null);
   const [addressHint, setAddressHint] = useState(null);
@@ -25,9 +28,17 @@ const usePlacement = form => {
     }
   };
 
+  // Such an address must not stay if the new spot finds none.
+  const isAddressOfElsewhere = spot => {
+    const [shown, found] = form.getValues(['address', 'foundAddress']);
+    return (
+      shown === found ||
+      (base.lat !== null && getDistance(base, spot) > SAME_ADDRESS_WITHIN_M)
+    );
+  };
+
   const lookUpAddress = spot => {
-    // What was found for the previous spot must not stay if this one finds nothing.
-    if (form.getValues('address') === form.getValues('foundAddress')) {
+    if (isAddressOfElsewhere(spot)) {
       fillAddress(null);
     }
     const settle = (address, hint) => {

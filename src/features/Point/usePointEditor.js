@@ -28,8 +28,7 @@ const usePointEditor = () => {
     kind: 'points',
     blank: BLANK,
     extraFields: { newPhoto: null, foundAddress: null, isAddressTyped: false },
-    beforeSave: () =>
-      Promise.allSettled([placement.settled(), photoReady.current]),
+    beforeSave: () => Promise.all([placement.settled(), photoReady.current]),
     onSaved: async ({ base, values, typed: { newPhoto } }) => {
       lastConnection.remember(values);
       if (newPhoto) {
@@ -45,10 +44,13 @@ const usePointEditor = () => {
     },
     onClosed: ({ newPhoto }) => newPhoto && uploads.discardHeld(newPhoto),
   });
-  const placement = usePlacement(editor.form);
+  const placement = usePlacement(editor);
 
   const waitForPhoto = preparing => {
     photoReady.current = preparing;
+    return preparing.finally(() => {
+      photoReady.current = null;
+    });
   };
   return { editor, placement, waitForPhoto };
 };

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { loadProject } from '../../api/projects.js';
+import { loadProject } from '../../api/serverReads.js';
 import NoAccess from '../../controls/NoAccess.js';
 import Screen from '../../controls/Screen.js';
 import Waiting from '../../controls/Waiting.js';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { optional } from '../../../domain/fields.js';
 import { PROJECT_TYPES, projectSchema } from '../../../domain/projects.js';
-import { loadProject, saveProject } from '../../api/projects.js';
+import { saveProject } from '../../api/projects.js';
+import { loadProject } from '../../api/serverReads.js';
 import ChoiceField from '../../controls/form/ChoiceField.js';
 import FormScreen from '../../controls/form/FormScreen.js';
 import TextField from '../../controls/form/TextField.js';

@@ -15,7 +15,7 @@ const ProjectScreen = () => {
 
   return (
     <>
-      {['members', ...kindsInProject(type)].map(kind => (
+      {kindsInProject(type).map(kind => (
         <KeepLoaded key={kind} kind={kind} />
       ))}
       {type === 'street' ? <StreetProjectScreen /> : <OfficeProjectScreen />}

@@ -58,6 +58,7 @@ const StreetProjectScreen = () => {
           {hasMap && (
             // Kept under the list, so that it stays where the worker left it.
             <View
+              collapsable={false}
               aria-hidden={showsList}
               style={[StyleSheet.absoluteFill, showsList && styles.covered]}
             >

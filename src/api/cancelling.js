@@ -1,4 +1,4 @@
-import { Problem } from '../../../domain/Problem.js';
+import { Problem } from '../../domain/Problem.js';
 
 /** Settles as `work` does, or fails as soon as the optional `signal` aborts. */
 export const unlessCancelled = (work, signal) =>
