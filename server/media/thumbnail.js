@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { notJpeg } from './refusals.js';
 
-const LONG_EDGE = 480;
+// Under a fifth of a photo's edge, so that sharp decodes it at a quarter of its size.
+const LONG_EDGE = 400;
 const QUALITY = 70;
 const MAX_PIXELS = 50_000_000;
 

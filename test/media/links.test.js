@@ -102,7 +102,7 @@ test('the thumbnail of a photo taken upright is upright', async () => {
 
   const { width, height, orientation } = await thumbnail.metadata();
   const pixels = await thumbnail.greyscale().raw().toBuffer();
-  expect([width, height, orientation]).toEqual([360, 480, undefined]);
+  expect([width, height, orientation]).toEqual([300, 400, undefined]);
   const [topRight, bottomLeft] = [pixels[width - 1], pixels.at(-width)];
   expect(topRight - bottomLeft).toBeGreaterThan(240);
 });
