@@ -19,6 +19,12 @@ const HERMESC = path.join(
 const run = (command, args) =>
   execFileSync(command, args, { stdio: 'inherit' });
 
+// For Linux, hermesc ships only as an x86-64 program.
+const runHermesc = args =>
+  process.platform === 'linux' && process.arch !== 'x64'
+    ? run('qemu-x86_64', [HERMESC, ...args])
+    : run(HERMESC, args);
+
 const toolingIn = sourceMap =>
   JSON.parse(readFileSync(sourceMap, 'utf8'))
     .sources.map(source => path.relative('.', source))
@@ -47,6 +53,6 @@ for (const platform of ['android', 'ios']) {
   }
 
   const bytecode = `build/${platform}.hbc`;
-  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  runHermesc(['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
   console.log(`Compiled ${bundle} to ${bytecode}`);
 }
