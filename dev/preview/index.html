@@ -39,7 +39,7 @@
       #switches {
         display: none;
       }
-      @media (min-width: 860px) {
+      @media (min-width: 860px) and (pointer: fine) {
         body {
           width: 390px;
           max-height: 844px;

@@ -9,6 +9,7 @@ import { createPhone } from '../standIns/createPhone.js';
 import { createMap } from '../standIns/map.js';
 import { createDownloadingShareSheet } from './downloadingShareSheet.js';
 import { drawPhotos } from './drawnPhotos.js';
+import { showFilesByUrl } from './showFiles.js';
 import Switches from './Switches.js';
 import { withTrouble } from './withTrouble.js';
 
@@ -17,16 +18,7 @@ phone.links.launchUrl = new URLSearchParams(window.location.search).get('link');
 // For the browser's console, and for the scripts that drive the preview.
 window.phone = phone;
 
-// A browser shows a file in memory only by a URL of its own making.
-const urls = new WeakMap();
-phone.files.temporaryUriFor = blob => URL.createObjectURL(blob ?? new Blob());
-phone.files.uriOf = path => {
-  const blob = phone.files.kept.get(path);
-  if (blob && !urls.has(blob)) {
-    urls.set(blob, URL.createObjectURL(blob));
-  }
-  return urls.get(blob) ?? 'data:,';
-};
+showFilesByUrl(phone.files);
 drawPhotos().then(photos => {
   phone.photoPicker.selection = photos;
 });

@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { Argument, program } from 'commander';
 import {
   answers,
   startOrShareEmulators,
@@ -50,22 +51,33 @@ const guideFor = (page, prefix) => {
 };
 
 const takeTours = async (browser, url, { size, colorScheme, team }) => {
+  const folder = `${FOLDER}/${size}-${colorScheme}`;
+  await rm(folder, { recursive: true, force: true });
   for (const [name, tour] of Object.entries(TOURS)) {
     const page = await browser.newPage({
       viewport: SIZES[size],
       colorScheme,
       deviceScaleFactor: 2,
+      hasTouch: true,
     });
     page.setDefaultTimeout(60_000);
     await page.goto(url);
-    const guide = guideFor(page, `${FOLDER}/${size}-${colorScheme}/${name}`);
+    const guide = guideFor(page, `${folder}/${name}`);
     await tour(guide, team);
     // The emulator would go on serving a closed page's listeners, ever slower.
     await guide.setOnline(false);
     await page.close();
   }
-  console.log(`Wrote ${FOLDER}/${size}-${colorScheme}`);
+  console.log(`Wrote ${folder}`);
 };
+
+const { args } = program
+  .name('npm run screenshots --')
+  .addArgument(
+    new Argument('[size]', 'both, if left out').choices(Object.keys(SIZES)),
+  )
+  .parse();
+const sizes = args.length > 0 ? args : Object.keys(SIZES);
 
 const browser = await launchBrowser();
 try {
@@ -76,8 +88,8 @@ try {
   if (!(await answers(`${localUrl('media')}/health`))) {
     await startMediaServer({ port: PORTS.media });
   }
-  await rm(FOLDER, { recursive: true, force: true });
-  for (const size of Object.keys(SIZES)) {
+
+  for (const size of sizes) {
     for (const colorScheme of ['light', 'dark']) {
       await takeTours(browser, preview.url, {
         size,

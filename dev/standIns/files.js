@@ -1,9 +1,6 @@
 const NO_SUCH_FILE = 'ENOENT: no such file or directory';
 
-/**
- * The phone's files, in memory. Changing `home` moves the app's folder, as an
- * iOS update does.
- */
+/** The phone's files, in memory. */
 export const createFiles = () => {
   const temporary = new Map();
   const kept = new Map();
@@ -11,7 +8,6 @@ export const createFiles = () => {
   let made = 0;
 
   const files = {
-    home: 'file:///app',
     temporary,
     kept,
     exports,
@@ -31,7 +27,7 @@ export const createFiles = () => {
       temporary.delete(uri);
     },
     discard: async uri => temporary.delete(uri),
-    uriOf: path => `${files.home}/${path}`,
+    uriOf: path => `file:///app/${path}`,
     exists: async path => kept.has(path),
     remove: async path => kept.delete(path),
     uploadable: async path => kept.get(path),

@@ -3,17 +3,19 @@ import { space } from '../../theme/measures.js';
 import PhotoTile from './PhotoTile.js';
 
 const LARGE_TEXT = 1.4;
+const TABLET_WIDTH = 600;
 
 // A full room fits one screen, unless a tile needs room for words and buttons.
-const tileWidth = (tiles, fontScale) => {
-  if (tiles.length > 4 && tiles.every(tile => tile.uploaded)) {
+const tileWidth = (tiles, { width, fontScale }) => {
+  const isPlain = tiles.length > 4 && tiles.every(tile => tile.uploaded);
+  if (isPlain || width / fontScale >= TABLET_WIDTH) {
     return '33.33%';
   }
   return fontScale > LARGE_TEXT ? '100%' : '50%';
 };
 
 const PhotoGrid = ({ tiles, holder }) => {
-  const width = tileWidth(tiles, useWindowDimensions().fontScale);
+  const width = tileWidth(tiles, useWindowDimensions());
 
   return (
     <View style={styles.grid}>
