@@ -1,11 +1,10 @@
-import { runTransaction } from 'firebase/firestore';
 import { requireKept } from '../../domain/records/checkSave.js';
 import { call } from './call.js';
-import { answerTo } from './problems.js';
 import { deleteRecord, recordRef } from './records.js';
+import { transact } from './transact.js';
 
 const setUploadState = (db, target, uploadState) =>
-  runTransaction(db, async transaction => {
+  transact(db, async transaction => {
     const ref = recordRef(db, target);
     const photo = requireKept('photos', (await transaction.get(ref)).data());
     if (photo.uploadState !== 'uploaded') {
@@ -22,13 +21,7 @@ export const photoApi = firebase => ({
     call(firebase, 'reservePhotos', { projectId, roomId, pointId, photos }),
 
   report: (projectId, id, uploadState) =>
-    answerTo(
-      setUploadState(
-        firebase.db,
-        { projectId, kind: 'photos', id },
-        uploadState,
-      ),
-    ),
+    setUploadState(firebase.db, { projectId, kind: 'photos', id }, uploadState),
 
   release: (projectId, id) =>
     deleteRecord(firebase, { projectId, kind: 'photos', id }),

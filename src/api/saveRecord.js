@@ -1,4 +1,4 @@
-import { runTransaction, serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 import {
   checkEdit,
   checkReferences,
@@ -6,8 +6,8 @@ import {
 } from '../../domain/records/checkSave.js';
 import { KINDS } from '../../domain/records/kinds.js';
 import { call } from './call.js';
-import { answerTo } from './problems.js';
 import { recordRef } from './records.js';
+import { transact } from './transact.js';
 
 /** Resolves to the fields to write, or to null if they are stored already. */
 const planWrite = async ({ kind, base, values, overwrite }, read) => {
@@ -31,8 +31,6 @@ const planWrite = async ({ kind, base, values, overwrite }, read) => {
     : null;
 };
 
-// Always a transaction: offline, a plain write would hang, and be replayed
-// later over a copy that may be newer.
 const saveOwnRecord = (db, request) => {
   const { projectId, id, ownerId } = request.base;
   const refTo = (kind, withId) =>
@@ -40,7 +38,7 @@ const saveOwnRecord = (db, request) => {
   // Firestore goes on retrying after the timeout, when the user has moved on.
   let isAwaited = true;
 
-  const saving = runTransaction(db, async transaction => {
+  const saving = transact(db, async transaction => {
     const read = async (...target) =>
       (await transaction.get(refTo(...target))).data();
     const fields = await planWrite(request, read);
@@ -52,7 +50,7 @@ const saveOwnRecord = (db, request) => {
       );
     }
   });
-  return answerTo(saving).finally(() => {
+  return saving.finally(() => {
     isAwaited = false;
   });
 };

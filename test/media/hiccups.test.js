@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { brokenServerUrl } from '../support/brokenServer.js';
+import { droppingPort } from '../support/brokenServer.js';
 import { clientOf } from '../support/clients.js';
 import { eventually } from '../support/stored.js';
 import {
@@ -183,7 +183,9 @@ test.each(['url', 'remove'])(
   '%s says so when the server is out of reach',
   async method => {
     const { owner, key } = await reservedPhoto();
-    const store = await storeOf(owner, { url: await brokenServerUrl() });
+    const store = await storeOf(owner, {
+      url: `http://127.0.0.1:${await droppingPort()}`,
+    });
 
     await expectProblem(store[method](key), 'unavailable');
   },
