@@ -1,3 +1,4 @@
+import '../support/listeners.js';
 import { readFileSync } from 'node:fs';
 import { handsOn, launchBrowser } from '../../dev/preview/browser.js';
 import { startPreview } from '../../dev/preview/startPreview.js';
@@ -45,6 +46,7 @@ const recordPoint = async worker => {
   await worker.type('Power (W)', '70');
   await worker.tap('LED', 'radio');
   await worker.tap('Save');
+  await worker.tap('List', 'tab');
   await worker.see('7.5 m · 70 W LED');
 };
 
