@@ -18,7 +18,7 @@ import { answerTo } from './problems.js';
 import { toRow } from './snapshots.js';
 
 // These use Firestore Lite. It has no cache that could answer for the server,
-// and with none to fill it reads a town several times as fast.
+// and with none to fill it reads a town faster, in far less memory.
 
 // The first page is about a megabyte, which even a poor link carries in time.
 // Pages grow for as long as they arrive quickly.
