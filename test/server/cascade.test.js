@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { withoutTriggers } from '../../dev/backEnd/emulators.js';
 import { officeRecords } from '../../dev/seed/office.js';
 import { addRecords } from '../../dev/seed/write.js';
@@ -7,6 +8,7 @@ import { afterThisTest } from '../support/cleanUp.js';
 import { callAs, clientOf } from '../support/clients.js';
 import {
   givenPhoto,
+  givenRecord,
   officeWithRoom,
   projectWithWorker,
 } from '../support/given.js';
@@ -37,6 +39,16 @@ const furnishedOffice = async () => {
     ...scene,
     photo: await givenPhoto(project, worker, { roomId: room.id }),
   };
+};
+
+// The emulator works through an event for each record even with triggers off.
+// Waiting for one more record's trigger keeps that backlog from the next test.
+const givenLargeBuilding = async ({ project, worker }) => {
+  await withoutTriggers(() => addRecords(project, worker, officeRecords(1250)));
+  await givenRecord(project, worker, 'lamps', { roomId: 'room-0' });
+  while ((await stored(project)).lampCount === 0) {
+    await pause(250);
+  }
 };
 
 test('the preview counts what would go, by kind', async () => {
@@ -103,7 +115,7 @@ test('a delete that was cut off halfway can be finished', async () => {
 test('a building of 5,000 records goes whole, with the lamps added meanwhile', async () => {
   const scene = await projectWithWorker({ type: 'office' });
   const { project, worker } = scene;
-  await withoutTriggers(() => addRecords(project, worker, officeRecords(1250)));
+  await givenLargeBuilding(scene);
   const addLampsUntilRefused = async (count = 0) => {
     await saveRecord(await clientOf(worker), worker.id, {
       kind: 'lamps',
