@@ -15,7 +15,7 @@ const planWrite = async ({ kind, base, values, overwrite }, read) => {
   const isNew = base.updatedAt === 0;
   const [stored, deletion] = await Promise.all([
     read(kind, id),
-    kind === 'points' && read('deletedPoints', id),
+    isNew && kind === 'points' && read('deletedPoints', id),
   ]);
 
   if (isNew && !stored && !deletion) {
